@@ -1,0 +1,30 @@
+const shared = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  modulePathIgnorePatterns: ["<rootDir>/.cache", "<rootDir>/dist"],
+};
+
+/** Screens and adapters (`.test.tsx`) run once as each phone platform. */
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["**/*.test.tsx"],
+  setupFilesAfterEnv: ["<rootDir>/testing/phoneSetup.ts"],
+  transformIgnorePatterns: [
+    "/node_modules/(?!(react-native|@react-native|@react-navigation|expo|@expo|three/examples))",
+  ],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: "logic",
+      testMatch: ["**/*.test.ts"],
+      transform: { "\\.[jt]s$": "babel-jest" },
+    },
+    phone("ios"),
+    phone("android"),
+  ],
+};
