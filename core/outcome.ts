@@ -1,0 +1,88 @@
+import * as v from "valibot";
+
+import { sliceOf, toBlocks, type Blocks } from "./blocks";
+import { diceConfigSchema, rollDice, rolledDieSchema, type DiceConfig } from "./dice";
+import { nameConfigSchema, type NameConfig } from "./names/config";
+import { namePool } from "./names/pool";
+import { numberConfigSchema, type NumberConfig } from "./numbers/config";
+import { numberPool } from "./numbers/pool";
+import { take, type Pool } from "./pool";
+import type { WordSource } from "./random";
+import { validate } from "./refusal";
+import { shuffle } from "./sampling";
+import { namesSchema, numbersSchema, wholeNumber } from "./schemas";
+import { checkTeamCount, teamConfigSchema, type TeamConfig } from "./teams";
+
+export type DrawRequest =
+  | { kind: "number"; rules: NumberConfig }
+  | { kind: "name"; rules: NameConfig }
+  | { kind: "team"; rules: TeamConfig }
+  | { kind: "dice"; rules: DiceConfig };
+
+export type DrawKind = DrawRequest["kind"];
+
+const RULE_SCHEMAS = {
+  number: numberConfigSchema,
+  name: nameConfigSchema,
+  team: teamConfigSchema,
+  dice: diceConfigSchema,
+};
+
+/** A request with its result. A team result is the shuffled order, which `deal` turns into teams. */
+export const outcomeSchemas = [
+  v.object({
+    kind: v.literal("number"),
+    rules: numberConfigSchema,
+    result: numbersSchema,
+    poolSize: wholeNumber(1, Infinity),
+  }),
+  v.object({
+    kind: v.literal("name"),
+    rules: nameConfigSchema,
+    result: namesSchema,
+    poolSize: wholeNumber(1, Infinity),
+  }),
+  v.object({ kind: v.literal("team"), rules: teamConfigSchema, result: namesSchema }),
+  v.object({ kind: v.literal("dice"), rules: diceConfigSchema, result: v.array(rolledDieSchema) }),
+] as const;
+
+export type Outcome = v.InferOutput<(typeof outcomeSchemas)[number]>;
+
+/** What has left an urn, in the order drawn. */
+export type Drawn = Blocks<number | string>;
+
+/** The kinds that draw from a pool, and so can use an urn. */
+export type PoolRequest = Extract<DrawRequest, { kind: "number" | "name" }>;
+
+export function poolOf({ kind, rules }: PoolRequest): Pool<number | string> {
+  return kind === "number" ? numberPool(rules) : namePool(rules);
+}
+
+/** Refuses rules that break a limit or contradict each other. */
+export function checkRules(request: DrawRequest): void {
+  validate(RULE_SCHEMAS[request.kind], request.rules);
+  if (request.kind === "team") checkTeamCount(request.rules);
+}
+
+/** Makes a draw of any kind from checked rules. `drawn` is null outside an urn. */
+export function decide(
+  words: WordSource,
+  request: DrawRequest,
+  drawn: Drawn | null,
+): { outcome: Outcome; drawn: Drawn | null } {
+  switch (request.kind) {
+    case "number":
+    case "name": {
+      const taken = take(words, poolOf(request), request.rules.count, drawn);
+      const outcome = { ...request, result: toBlocks(taken.values), poolSize: taken.poolSize };
+      // A pool gives values of its request's kind, which the union of the two cannot express.
+      return { outcome: outcome as Outcome, drawn: taken.drawn };
+    }
+    case "team": {
+      const order = shuffle(words, sliceOf(request.rules.participants));
+      return { outcome: { ...request, result: toBlocks(order) }, drawn: null };
+    }
+    case "dice":
+      return { outcome: { ...request, result: rollDice(words, request.rules) }, drawn: null };
+  }
+}

@@ -1,0 +1,40 @@
+import * as v from "valibot";
+
+import { Refusal } from "./refusal";
+import { entriesSchema, wholeNumber } from "./schemas";
+import { counted } from "./wording";
+
+export const TEAM_MODES = ["teams", "size"] as const;
+
+export const teamConfigSchema = v.object({
+  participants: v.pipe(
+    entriesSchema,
+    v.check((names) => names.length >= 2, "Add at least 2 people"),
+  ),
+  mode: v.picklist(TEAM_MODES),
+  value: wholeNumber(1, Infinity, "Enter 1 or more"),
+});
+
+export type TeamConfig = v.InferOutput<typeof teamConfigSchema>;
+
+export function countTeams({ participants, mode, value }: TeamConfig): number {
+  return mode === "teams" ? value : Math.ceil(participants.length / value);
+}
+
+export function checkTeamCount(config: TeamConfig): void {
+  const teams = countTeams(config);
+  const people = counted(config.participants.length, "person", "people");
+  if (teams > config.participants.length) {
+    throw new Refusal(`Only ${people} to split: choose fewer teams`, "value");
+  }
+  if (teams >= 2) return;
+  const tooLarge = `That size puts all ${people} in one team: choose a smaller one`;
+  throw new Refusal(config.mode === "teams" ? "Make at least 2 teams" : tooLarge, "value");
+}
+
+/** Deals shuffled people round-robin, so that team sizes differ by at most one. */
+export function deal(people: readonly string[], teamCount: number): string[][] {
+  const teams = Array.from({ length: teamCount }, (): string[] => []);
+  people.forEach((person, index) => teams[index % teamCount].push(person));
+  return teams;
+}
