@@ -1,0 +1,69 @@
+import * as v from "valibot";
+
+import { wholeNumber } from "@/core/schemas";
+import { NEVER_UNLOCKED, unlockSchema, type Unlock } from "@/core/unlock";
+import type { KeyValueStore } from "@/platform/storage";
+
+import { DRAFT_SCHEMAS, INITIAL_DRAFTS, type Drafts } from "./drafts";
+import { createDrawsRepo, type DrawsRepo } from "./repositories/drawsRepo";
+import { createListsRepo, type ListsRepo } from "./repositories/listsRepo";
+import { createSingleRepo, type SingleRepo } from "./repositories/singleRepo";
+import { createUrnsRepo, type UrnsRepo } from "./repositories/urnsRepo";
+import { DEFAULT_SETTINGS, settingsSchema, type Settings } from "./settings";
+import { DAMAGED } from "./storage/damage";
+import { createRecords, type Records, type StorageEvents } from "./storage/records";
+
+const FORMAT_VERSION = 1;
+
+export type Repos = {
+  draws: DrawsRepo;
+  urns: UrnsRepo;
+  lists: ListsRepo;
+  settings: SingleRepo<Settings>;
+  unlock: SingleRepo<Unlock>;
+  drafts: { [K in keyof Drafts]: SingleRepo<Drafts[K]> };
+};
+
+export type Database = {
+  /** Checks the format and undoes any write that was cut short. Call it before anything else. */
+  open: () => Promise<void>;
+  /** The only way to the repositories: one task at a time, so none sees another's half-made change. */
+  run: <T>(task: (repos: Repos) => Promise<T>) => Promise<T>;
+  sweep: Records["sweep"];
+};
+
+async function open(records: Records): Promise<void> {
+  const format = await records.load("format", v.object({ version: wholeNumber(1, Infinity) }));
+  if (format && format !== DAMAGED && format.version > FORMAT_VERSION) {
+    throw new Error("This data was saved by a newer Raffle Draw. Update the app to open it.");
+  }
+  await records.recover();
+  if (format && format !== DAMAGED) return;
+  // A full store must still open, and data with no version is version 1.
+  await records.save([["format", { version: FORMAT_VERSION }]]).catch(() => {});
+}
+
+export function createDatabase(store: KeyValueStore, events: StorageEvents): Database {
+  const records = createRecords(store, events);
+  const draft = <K extends keyof Drafts>(form: K): SingleRepo<Drafts[K]> =>
+    createSingleRepo(records, `draft:${form}`, DRAFT_SCHEMAS[form], INITIAL_DRAFTS[form]);
+  const repos: Repos = {
+    draws: createDrawsRepo(records),
+    urns: createUrnsRepo(records),
+    lists: createListsRepo(records),
+    settings: createSingleRepo(records, "settings", settingsSchema, DEFAULT_SETTINGS),
+    unlock: createSingleRepo(records, "unlock", unlockSchema, NEVER_UNLOCKED),
+    drafts: {
+      numbers: draft("numbers"),
+      names: draft("names"),
+      teams: draft("teams"),
+      dice: draft("dice"),
+      list: draft("list"),
+    },
+  };
+  return {
+    open: () => records.exclusive(() => open(records)),
+    run: (task) => records.exclusive(() => task(repos)),
+    sweep: records.sweep,
+  };
+}

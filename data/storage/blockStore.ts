@@ -1,0 +1,104 @@
+import * as v from "valibot";
+
+import { fromBlocks, type Block, type Blocks } from "@/core/blocks";
+import { digestOf, toHex } from "@/core/digest";
+import type { Entry, KeyValueStore } from "@/platform/storage";
+
+import { DAMAGED, parseJson } from "./damage";
+
+const PREFIX = "block:";
+const REFERENCE = /block:[0-9a-f]{16}/g;
+
+/**
+ * Lists under these fields belong to one record, so their last block stays inside it. A short
+ * result then needs no block, and an urn that grows by one writes none.
+ */
+const PRIVATE_FIELDS = new Set(["result", "drawn"]);
+
+/** A list as a record holds it: each block is named by its key, or spelt out. */
+const packedSchema = v.object({ blocks: v.array(v.union([v.string(), v.array(v.unknown())])) });
+
+function isList(value: unknown): value is { blocks: unknown } {
+  return typeof value === "object" && value !== null && "blocks" in value;
+}
+
+export function isBlockKey(key: string): boolean {
+  return key.startsWith(PREFIX);
+}
+
+/** The blocks that a record's text names. It needs no parsing, so it serves damaged records too. */
+export function referencesIn(text: string | null): string[] {
+  return text?.match(REFERENCE) ?? [];
+}
+
+function keyFor(text: string): string {
+  return PREFIX + toHex(digestOf(text));
+}
+
+export type BlockStore = {
+  /** Writes the blocks that `record` needs and the disk lacks, and gives the record's text. */
+  pack: (record: unknown) => Promise<string>;
+  /** The record that `text` holds, with its lists read back. What is unreadable is DAMAGED. */
+  unpack: (text: string) => Promise<unknown>;
+  discard: (keys: readonly string[]) => Promise<void>;
+};
+
+/** Keeps each block once, under a key made from its content, which also shows up damage. */
+export function createBlockStore(disk: KeyValueStore): BlockStore {
+  const keyOfBlock = new WeakMap<Block<unknown>, string>();
+  const onDisk = new Map<string, WeakRef<Block<unknown>>>();
+
+  async function pack(record: unknown): Promise<string> {
+    const fresh = new Map<string, { block: Block<unknown>; text: string }>();
+    const refer = (block: Block<unknown>): string => {
+      let key = keyOfBlock.get(block);
+      if (key && onDisk.has(key)) return key;
+      const text = JSON.stringify(block);
+      keyOfBlock.set(block, (key ??= keyFor(text)));
+      if (!onDisk.has(key)) fresh.set(key, { block, text });
+      return key;
+    };
+    const text = JSON.stringify(record, (field, value: unknown): unknown => {
+      if (!isList(value)) return value;
+      const { blocks } = value as Blocks<unknown>;
+      const inside = PRIVATE_FIELDS.has(field) ? blocks.length - 1 : -1;
+      return { blocks: blocks.map((block, at) => (at === inside ? block : refer(block))) };
+    });
+    await disk.write(Array.from(fresh, ([key, each]): Entry => [key, each.text]));
+    for (const [key, { block }] of fresh) onDisk.set(key, new WeakRef(block));
+    return text;
+  }
+
+  async function load(keys: readonly string[]): Promise<Map<string, Block<unknown> | undefined>> {
+    const blocks = new Map(keys.map((key) => [key, onDisk.get(key)?.deref()]));
+    const unread = Array.from(blocks.keys()).filter((key) => !blocks.get(key));
+    (await disk.read(unread)).forEach((text, at) => {
+      const key = unread[at];
+      if (text === null || keyFor(text) !== key) return void onDisk.delete(key);
+      const block: Block<unknown> = JSON.parse(text);
+      blocks.set(key, block);
+      keyOfBlock.set(block, key);
+      onDisk.set(key, new WeakRef(block));
+    });
+    return blocks;
+  }
+
+  async function unpack(text: string): Promise<unknown> {
+    const blocks = await load(referencesIn(text));
+    return parseJson(text, (_field, value: unknown) => {
+      if (!isList(value)) return value;
+      if (!v.is(packedSchema, value)) return DAMAGED;
+      const found = value.blocks.map((part) =>
+        typeof part === "string" ? blocks.get(part) : part,
+      );
+      return found.every((block) => block !== undefined) ? fromBlocks(found) : DAMAGED;
+    });
+  }
+
+  function discard(keys: readonly string[]): Promise<void> {
+    keys.forEach((key) => onDisk.delete(key));
+    return disk.remove(keys);
+  }
+
+  return { pack, unpack, discard };
+}

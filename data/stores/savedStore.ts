@@ -1,0 +1,40 @@
+import { create, type StoreApi, type UseBoundStore } from "zustand";
+
+import type { Repos } from "../database";
+import type { SingleRepo } from "../repositories/singleRepo";
+import { db } from "./db";
+import { messageOf, reportFault } from "./faults";
+
+export type SavedStore<T> = UseBoundStore<StoreApi<T>> & {
+  load: (repos: Repos) => Promise<void>;
+  /** Changes the state at once and writes it through. A failed write is reported, and loses no state. */
+  update: (patch: Partial<T>) => void;
+};
+
+export function createSavedStore<T extends object>(
+  topic: string,
+  initial: T,
+  repoOf: (repos: Repos) => SingleRepo<T>,
+): SavedStore<T> {
+  const store = create<T>(() => initial);
+  let isWriteQueued = false;
+
+  // Changes that arrive before a queued write starts go out with it.
+  function writeLatest(repos: Repos): Promise<void> {
+    isWriteQueued = false;
+    return repoOf(repos).save(store.getState());
+  }
+
+  return Object.assign(store, {
+    load: async (repos: Repos) => store.setState(await repoOf(repos).load(), true),
+    update(patch: Partial<T>) {
+      store.setState(patch);
+      if (isWriteQueued) return;
+      isWriteQueued = true;
+      db.run(writeLatest).then(
+        () => reportFault(topic, undefined),
+        (error) => reportFault(topic, messageOf(error)),
+      );
+    },
+  });
+}
