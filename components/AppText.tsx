@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+import { Text, type TextProps } from "react-native";
+
+import { TYPE } from "@/theme/tokens";
+import { usePalette } from "@/theme/usePalette";
+
+/** The roles that the contrast targets allow as text. */
+export type Tone = "text" | "secondaryText" | "accentText" | "error" | "onFill";
+
+type Props = TextProps & { variant?: keyof typeof TYPE; tone?: Tone };
+
+/** Type that is large already grows less with the system's text size. */
+const MOST_GROWTH: Partial<Record<keyof typeof TYPE, number>> = { hero: 1.1, title: 1.4, tab: 1.2 };
+
+export function AppText({ variant = "body", tone = "text", style, ...rest }: Props): ReactElement {
+  const color = usePalette()[tone];
+  return (
+    <Text
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
+      style={[TYPE[variant], { color }, style]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { Dialog, Portal } from "react-native-paper";
+
+import { RADIUS, SPACE } from "@/theme/tokens";
+import { makeStyles } from "@/theme/usePalette";
+
+import { ActionButton } from "./ActionButton";
+import { AppText } from "./AppText";
+import { useDialog, type OpenQuestion, type OpenTextQuestion } from "./dialogs";
+import { Field } from "./Field";
+import { layout } from "./layout";
+import { useOverlay } from "./overlays";
+
+type FrameProps = { title: string; onCancel: () => void; children: ReactNode };
+
+function DialogFrame({ title, onCancel, children }: FrameProps): ReactElement {
+  const styles = useStyles();
+  useOverlay(onCancel);
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+        <ScrollView
+          role="dialog"
+          aria-label={title}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          {children}
+          <ActionButton look="link" label="Cancel" onPress={onCancel} testID="cancel" />
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+function QuestionDialog({ title, message, answers, close }: OpenQuestion): ReactElement {
+  return (
+    <DialogFrame title={title} onCancel={() => close(null)}>
+      <AppText tone="secondaryText">{message}</AppText>
+      <View style={layout.tightStack}>
+        {answers.map(({ value, ...button }) => (
+          <ActionButton key={button.label} onPress={() => close(value)} {...button} />
+        ))}
+      </View>
+    </DialogFrame>
+  );
+}
+
+function TextDialog({ title, label, initial, save, close }: OpenTextQuestion): ReactElement {
+  const [text, setText] = useState(initial);
+  const [error, setError] = useState<Error | null>(null);
+  const [isSaving, setSaving] = useState(false);
+
+  function submit(): void {
+    if (isSaving) return;
+    setSaving(true);
+    save(text).then(
+      () => close(null),
+      (failure: Error) => {
+        setError(failure);
+        setSaving(false);
+      },
+    );
+  }
+
+  return (
+    <DialogFrame title={title} onCancel={() => close(null)}>
+      <Field
+        label={label}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submit}
+        error={error}
+        autoFocus
+        selectTextOnFocus
+        testID="dialog-text"
+      />
+      <ActionButton
+        look="filled"
+        label="Save"
+        onPress={submit}
+        isBusy={isSaving}
+        testID="confirm"
+      />
+    </DialogFrame>
+  );
+}
+
+/** Shows the question that `ask`, `confirm` or `askForText` is waiting on. */
+export function DialogHost(): ReactElement | null {
+  const open = useDialog((state) => state.open);
+  if (!open) return null;
+  return "answers" in open ? <QuestionDialog {...open} /> : <TextDialog {...open} />;
+}
+
+const useStyles = makeStyles((palette) => ({
+  dialog: {
+    alignSelf: "center",
+    width: "88%",
+    maxWidth: 420,
+    maxHeight: "90%",
+    marginVertical: 0,
+    borderRadius: RADIUS.xl,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+  },
+  body: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm, gap: SPACE.sm },
+}));

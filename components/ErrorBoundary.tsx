@@ -1,0 +1,25 @@
+import { Component, type ReactNode } from "react";
+
+type Props = {
+  children: ReactNode;
+  /** Shown after a rendering error. `retry` renders the children afresh. */
+  fallback: (retry: () => void) => ReactNode;
+  onError?: () => void;
+};
+
+export class ErrorBoundary extends Component<Props, { hasFailed: boolean }> {
+  state = { hasFailed: false };
+
+  static getDerivedStateFromError(): { hasFailed: boolean } {
+    return { hasFailed: true };
+  }
+
+  componentDidCatch(): void {
+    this.props.onError?.();
+  }
+
+  render(): ReactNode {
+    const { children, fallback } = this.props;
+    return this.state.hasFailed ? fallback(() => this.setState({ hasFailed: false })) : children;
+  }
+}

@@ -1,0 +1,72 @@
+import { useCallback, useRef, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View, VirtualizedList } from "react-native";
+
+import { SPACE } from "@/theme/tokens";
+
+import { layout } from "./layout";
+import { useKeepInputVisible } from "./useKeepInputVisible";
+
+type Props = {
+  /** What stands above the rows. */
+  children?: ReactNode;
+  rowCount?: number;
+  renderRow?: (index: number) => ReactElement;
+  keyOf?: (index: number) => string;
+  /** How many screens' worth of rows stay mounted. */
+  screens?: number;
+  /** Keeps the last row in view as rows are added. */
+  followsEnd?: boolean;
+  onEndReached?: () => void;
+};
+
+const indexAsItem = (_data: unknown, index: number): number => index;
+
+/** A screen's scrolling body: any content, then rows that are built only when near the window. */
+export function Scroller({
+  children,
+  rowCount = 0,
+  renderRow,
+  keyOf = String,
+  screens = 9,
+  followsEnd,
+  onEndReached,
+}: Props): ReactElement {
+  const viewport = useRef<View>(null);
+  const list = useRef<VirtualizedList<number>>(null);
+  const scrolled = useRef(0);
+  const scrollTo = useCallback((offset: number) => list.current?.scrollToOffset({ offset }), []);
+  useKeepInputVisible(
+    viewport,
+    useCallback((points) => scrollTo(scrolled.current + points), [scrollTo]),
+  );
+
+  return (
+    <View ref={viewport} collapsable={false} style={layout.fill}>
+      <VirtualizedList<number>
+        ref={list}
+        data={{ rowCount }}
+        getItemCount={() => rowCount}
+        getItem={indexAsItem}
+        keyExtractor={keyOf}
+        renderItem={({ index }) => renderRow?.(index) ?? null}
+        ListHeaderComponent={<>{children}</>}
+        ListHeaderComponentStyle={[layout.stack, rowCount > 0 ? styles.aboveRows : layout.grow]}
+        contentContainerStyle={[layout.column, styles.content]}
+        initialNumToRender={12}
+        windowSize={screens}
+        // Android would detach a focused field that scrolls out of sight.
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        onScroll={({ nativeEvent }) => void (scrolled.current = nativeEvent.contentOffset.y)}
+        onContentSizeChange={(_width, height) => followsEnd && scrollTo(height)}
+        onEndReached={onEndReached}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+  aboveRows: { marginBottom: SPACE.sm },
+});

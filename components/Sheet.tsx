@@ -1,0 +1,90 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { Animated, ScrollView, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Modal, Portal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { CONTENT_WIDTH, RADIUS, SPACE } from "@/theme/tokens";
+import { makeStyles } from "@/theme/usePalette";
+
+import { AppText } from "./AppText";
+import { Footer } from "./Footer";
+import { layout } from "./layout";
+import { useOverlay } from "./overlays";
+
+type Props = {
+  title: string;
+  onDismiss: () => void;
+  footer: ReactNode;
+  children: ReactNode;
+  testID?: string;
+};
+
+const DISMISS_DISTANCE = 80;
+
+/** A bottom sheet, open while it is mounted. Dragging its handle down dismisses it. */
+export function Sheet({ title, onDismiss, footer, children, testID }: Props): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(0));
+  useOverlay(onDismiss);
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => translateY.setValue(Math.max(translationY, 0)))
+    .onEnd(({ translationY }) => translationY > DISMISS_DISTANCE && onDismiss())
+    .onFinalize(() => translateY.setValue(0));
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel="Close"
+        style={styles.dock}
+        contentContainerStyle={[
+          styles.sheet,
+          { paddingBottom: bottom, transform: [{ translateY }] },
+        ]}
+      >
+        <View role="dialog" aria-label={title} testID={testID} style={styles.shrinks}>
+          <GestureDetector gesture={drag}>
+            <View collapsable={false} style={[layout.column, styles.top]}>
+              <View style={styles.handle} />
+              <AppText role="heading" variant="heading">
+                {title}
+              </AppText>
+            </View>
+          </GestureDetector>
+          <ScrollView style={styles.shrinks} contentContainerStyle={[layout.column, layout.stack]}>
+            {children}
+          </ScrollView>
+          <Footer>{footer}</Footer>
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  dock: { justifyContent: "flex-end", alignItems: "center", marginBottom: 0 },
+  sheet: {
+    width: "100%",
+    maxWidth: CONTENT_WIDTH,
+    maxHeight: "92%",
+    backgroundColor: palette.bar,
+    borderTopLeftRadius: RADIUS.xl,
+    borderTopRightRadius: RADIUS.xl,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+  },
+  shrinks: { flexShrink: 1 },
+  top: { paddingVertical: SPACE.sm, gap: SPACE.sm },
+  handle: {
+    alignSelf: "center",
+    width: 40,
+    height: 4,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.outline,
+  },
+}));

@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { Switch } from "react-native-paper";
+
+import { RADIUS } from "@/theme/tokens";
+import { usePalette } from "@/theme/usePalette";
+
+import { AppText } from "./AppText";
+import { layout } from "./layout";
+import { Tappable } from "./Tappable";
+
+type Props = {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  testID: string;
+};
+
+export function Toggle({ label, hint, value, onChange, testID }: Props): ReactElement {
+  const { outline, switchThumb, switchTrack } = usePalette();
+  const webColors = { activeThumbColor: switchThumb, activeTrackColor: switchTrack };
+  return (
+    <View style={layout.row}>
+      {/* The words widen the switch's target. Keyboards and screen readers stop only at the switch. */}
+      <Tappable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={styles.words}
+      >
+        <AppText variant="strong">{label}</AppText>
+        {hint ? (
+          <AppText variant="small" tone="secondaryText">
+            {hint}
+          </AppText>
+        ) : null}
+      </Tappable>
+      <Switch
+        aria-label={label}
+        testID={testID}
+        value={value}
+        onValueChange={onChange}
+        thumbColor={switchThumb}
+        trackColor={{ false: outline, true: switchTrack }}
+        ios_backgroundColor={outline}
+        {...(Platform.OS === "web" && { ...webColors, style: styles.webSwitch })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1, justifyContent: "center", borderRadius: RADIUS.sm },
+  webSwitch: { height: 24 },
+});

@@ -1,0 +1,17 @@
+import type { ReactElement, ReactNode } from "react";
+
+import { ACCENTS, type AccentKey } from "./accents";
+import { paletteFor } from "./palette";
+import { PaletteContext, usePalette } from "./usePalette";
+
+/** Draws its children in another accent's whole palette, so that they meet the same targets. */
+export function InAccent({
+  accent,
+  children,
+}: {
+  accent: AccentKey;
+  children: ReactNode;
+}): ReactElement {
+  const palette = paletteFor(ACCENTS[accent], usePalette().mode);
+  return <PaletteContext value={palette}>{children}</PaletteContext>;
+}
