@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, Platform, View } from "react-native";
+import { Portal } from "react-native-paper";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { DialogHost } from "@/components/DialogHost";
+import { layout } from "@/components/layout";
+import { Notices } from "@/components/Notices";
+import { useOverlayCount } from "@/components/overlays";
+import { usePalette } from "@/theme/usePalette";
+
+/** Keeps screens and dialogs clear of the keyboard and the system's bars. */
+export function Frame({ children }: { children: ReactNode }): ReactElement {
+  const backgroundColor = usePalette().ground;
+  const isCovered = useOverlayCount((count) => count > 0);
+  return (
+    // Android draws edge to edge, so there too the keyboard does not resize the window.
+    <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor }]}>
+      <View role="main" style={layout.fill}>
+        <Portal.Host>
+          <View
+            aria-hidden={isCovered}
+            {...(Platform.OS === "web" && { inert: isCovered })}
+            collapsable={false}
+            style={layout.fill}
+          >
+            <SafeAreaView edges={["top", "left", "right"]} style={layout.fill}>
+              <Notices />
+              {children}
+            </SafeAreaView>
+          </View>
+          <DialogHost />
+        </Portal.Host>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,80 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+  NavigationContainer,
+  useIsFocused,
+  useNavigationContainerRef,
+  useNavigationState,
+} from "@react-navigation/native";
+import { useMemo, type ReactElement, type ReactNode } from "react";
+import { enableScreens } from "react-native-screens";
+
+import type { DrawHeading } from "@/core/draw";
+import { FORM_OF_KIND, type Routes } from "@/features/navigation/routes";
+import { DiceScreen } from "@/screens/DiceScreen";
+import { DrawDetailScreen } from "@/screens/DrawDetailScreen";
+import { HistoryScreen } from "@/screens/HistoryScreen";
+import { ListEditorScreen } from "@/screens/ListEditorScreen";
+import { ListsScreen } from "@/screens/ListsScreen";
+import { NamesScreen } from "@/screens/NamesScreen";
+import { NumbersScreen } from "@/screens/NumbersScreen";
+import { ResultScreen } from "@/screens/ResultScreen";
+import { SettingsScreen } from "@/screens/SettingsScreen";
+import { TeamsScreen } from "@/screens/TeamsScreen";
+import { navigationTheme } from "@/theme/libraryThemes";
+import { usePalette } from "@/theme/usePalette";
+
+import { TabBar } from "./TabBar";
+
+// Off by default on the web, where a covered screen would still take keyboard focus.
+enableScreens();
+
+const Tabs = createBottomTabNavigator<Routes>();
+
+/** A screen exists only while it is shown, so no timer, sensor or GL context can outlive its visit. */
+function WhileFocused({ children }: { children: ReactNode }): ReactNode {
+  return useIsFocused() ? children : null;
+}
+
+/** History also stays under a draw that was opened from it, to keep its place in the list. */
+function WhileBrowsing({ children }: { children: ReactNode }): ReactNode {
+  const shown = useNavigationState(({ routes, index }) => routes[index].name);
+  return shown === "History" || shown === "DrawDetail" ? children : null;
+}
+
+/** `unrevealed` opens on Result, with its form behind it. */
+export function Navigator({ unrevealed }: { unrevealed: DrawHeading | null }): ReactElement {
+  const palette = usePalette();
+  const theme = useMemo(() => navigationTheme(palette), [palette]);
+  const navigation = useNavigationContainerRef<Routes>();
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => unrevealed && navigation.navigate("Result", { id: unrevealed.id })}
+    >
+      <Tabs.Navigator
+        initialRouteName={FORM_OF_KIND[unrevealed?.kind ?? "number"]}
+        backBehavior="history"
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
+      >
+        <Tabs.Screen name="Numbers" component={NumbersScreen} />
+        <Tabs.Screen name="Names" component={NamesScreen} />
+        <Tabs.Screen name="Teams" component={TeamsScreen} />
+        <Tabs.Screen name="Dice" component={DiceScreen} />
+        <Tabs.Screen
+          name="History"
+          component={HistoryScreen}
+          layout={({ children }) => <WhileBrowsing>{children}</WhileBrowsing>}
+        />
+        <Tabs.Screen name="Result" component={ResultScreen} />
+        <Tabs.Screen name="DrawDetail" component={DrawDetailScreen} />
+        <Tabs.Screen name="Settings" component={SettingsScreen} />
+        <Tabs.Screen name="Lists" component={ListsScreen} />
+        <Tabs.Screen name="ListEditor" component={ListEditorScreen} />
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,38 @@
+import { hideAsync } from "expo-splash-screen";
+import { useCallback, useEffect, useState } from "react";
+
+import { loadIconFont } from "@/components/Icon";
+import { useLoad } from "@/components/useLoad";
+import type { DrawHeading } from "@/core/draw";
+import { launch } from "@/data/stores/launch";
+import { watchReducedMotion } from "@/platform/reducedMotion";
+import { becomeSoleInstance } from "@/platform/soleInstance";
+
+export type Launch =
+  | { status: "starting" | "openElsewhere" }
+  | { status: "failed"; message: string; retry: () => void }
+  | { status: "ready"; unrevealed: DrawHeading | null };
+
+/** Reads what the first screen needs, theme included, behind the splash screen. */
+export function useLaunch(): Launch {
+  const [progress, setProgress] = useState<Launch>({ status: "starting" });
+
+  const failure = useLoad(
+    useCallback(async () => {
+      await becomeSoleInstance(() => setProgress({ status: "openElsewhere" }));
+      // The app can be used without its icons.
+      const [unrevealed] = await Promise.all([
+        launch(),
+        watchReducedMotion(),
+        loadIconFont().catch(() => {}),
+      ]);
+      setProgress({ status: "ready", unrevealed });
+    }, []),
+  );
+
+  const state: Launch = failure ? { status: "failed", ...failure } : progress;
+  useEffect(() => {
+    if (state.status !== "starting") void hideAsync();
+  }, [state.status]);
+  return state;
+}

@@ -1,0 +1,107 @@
+import { useMemo, useState, type ReactElement } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { ErrorBoundary } from "@/components/ErrorBoundary";
+import { layout } from "@/components/layout";
+import { Scroller } from "@/components/Scroller";
+import { useDiceDraft } from "@/data/stores/saved";
+import { RADIUS, SPACE } from "@/theme/tokens";
+import { makeStyles } from "@/theme/usePalette";
+
+import { DrawFooter } from "../drawing/DrawFooter";
+import { useDrawAction } from "../drawing/useDrawAction";
+import { DiceControls } from "./DiceControls";
+import { TrayView } from "./renderer/TrayView";
+import { RollTotal } from "./RollTotal";
+import { emptyStaging } from "./staging";
+import { useRoll } from "./useRoll";
+import { useShake } from "./useShake";
+
+export function DiceTable(): ReactElement {
+  const styles = useStyles();
+  const config = useDiceDraft();
+  const { roll, startedAt, show, skip } = useRoll();
+  const [size, setSize] = useState({ width: 1, height: 1 });
+  const [hasGl, setHasGl] = useState(true);
+  const aspect = size.width / size.height;
+  const bare = useMemo(() => emptyStaging(aspect), [aspect]);
+  const isRolling = startedAt !== null;
+  const isFlat = !hasGl || roll?.staging === null;
+
+  const action = useDrawAction(
+    config,
+    (rules) => ({ kind: "dice", rules }),
+    (draw) => show(draw, hasGl ? aspect : null),
+  );
+  useShake(() => isRolling || action.start());
+
+  function giveUpGl(): void {
+    setHasGl(false);
+    skip();
+  }
+
+  const hint = (
+    <AppText tone="secondaryText" style={layout.centredText}>
+      {isRolling ? "Tap the table to skip" : "Pick your dice, then roll"}
+    </AppText>
+  );
+
+  return (
+    <>
+      <Scroller>
+        {isFlat ? (
+          <View style={styles.flat}>{roll ? <RollTotal roll={roll.draw} isLarge /> : hint}</View>
+        ) : (
+          <>
+            <View
+              style={styles.table}
+              onLayout={({ nativeEvent }) =>
+                nativeEvent.layout.height > 0 && setSize(nativeEvent.layout)
+              }
+            >
+              <ErrorBoundary fallback={() => null} onError={giveUpGl}>
+                {/* A GL surface keeps the size that it was made with. */}
+                {size.height > 1 && (
+                  <TrayView
+                    key={`${size.width} ${size.height}`}
+                    staging={roll?.staging ?? bare}
+                    startedAt={startedAt}
+                  />
+                )}
+              </ErrorBoundary>
+              {isRolling && (
+                <Pressable
+                  role="button"
+                  aria-label="Skip to the result"
+                  onPress={skip}
+                  style={StyleSheet.absoluteFill}
+                  testID="dice-skip"
+                />
+              )}
+            </View>
+            <View style={styles.panel}>
+              {roll && !isRolling ? <RollTotal roll={roll.draw} /> : hint}
+            </View>
+          </>
+        )}
+      </Scroller>
+      <DrawFooter action={action} label="Roll" isBusy={isRolling} testID="dice-roll">
+        <DiceControls />
+      </DrawFooter>
+    </>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  table: {
+    flex: 1,
+    minHeight: 200,
+    borderRadius: RADIUS.lg,
+    overflow: "hidden",
+    backgroundColor: palette.tray,
+  },
+  // Tall enough for twelve tiles, so that the table does not change size when they appear.
+  panel: { minHeight: 88, justifyContent: "center", marginTop: -SPACE.xs, marginBottom: -SPACE.md },
+  flat: { flex: 1, justifyContent: "center" },
+}));

@@ -1,0 +1,72 @@
+import { useEffect } from "react";
+import { create } from "zustand";
+
+import { summaryOf, type OutcomeOf } from "@/core/describe";
+import type { Draw } from "@/core/draw";
+import { markRevealed } from "@/data/stores/history";
+import { announce } from "@/platform/announce";
+import { secureWords } from "@/platform/random";
+import { useReducedMotion } from "@/platform/reducedMotion";
+
+import { giveFeedback } from "../drawing/feedback";
+import { stage, STEP_MS, type Staging } from "./staging";
+
+type Roll = { draw: Draw & OutcomeOf<"dice">; staging: Staging | null };
+
+type Table = {
+  roll: Roll | null;
+  /** When the dice were let go, or null once they lie still. */
+  startedAt: number | null;
+};
+
+/** The dice stay on the table while the user visits other tabs. */
+const useTable = create<Table>(() => ({ roll: null, startedAt: null }));
+
+const comeToRest = (): void => useTable.setState({ startedAt: null });
+
+type Rolling = Table & {
+  /** Shows a saved roll, on a table of this shape or, given null, on none. */
+  show: (draw: Draw, aspect: number | null) => void;
+  skip: () => void;
+};
+
+function reveal(draw: Roll["draw"]): void {
+  announce(summaryOf(draw));
+  void markRevealed(draw.id);
+}
+
+/** The roll is saved, so it is shown flat if its throw cannot be made. */
+function tryToStage(draw: Roll["draw"], aspect: number): Staging | null {
+  try {
+    return stage(secureWords(), draw.result, aspect);
+  } catch {
+    return null;
+  }
+}
+
+export function useRoll(): Rolling {
+  const { roll, startedAt } = useTable();
+  const isStill = useReducedMotion();
+
+  // However the roll ends, by itself, by a tap or by leaving the tab, it is then revealed.
+  useEffect(() => {
+    if (startedAt === null || !roll?.staging) return;
+    const timer = setTimeout(comeToRest, roll.staging.thrown.steps * STEP_MS);
+    return () => {
+      clearTimeout(timer);
+      comeToRest();
+      reveal(roll.draw);
+    };
+  }, [roll, startedAt]);
+
+  function show(draw: Draw, aspect: number | null): void {
+    if (draw.kind !== "dice") return;
+    const staging = aspect === null ? null : tryToStage(draw, aspect);
+    const isThrown = staging !== null && !isStill;
+    useTable.setState({ roll: { draw, staging }, startedAt: isThrown ? performance.now() : null });
+    giveFeedback(isThrown ? "roll" : "tick");
+    if (!isThrown) reveal(draw);
+  }
+
+  return { roll, startedAt, show, skip: comeToRest };
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from "react";
+
+import { ActionButton } from "@/components/ActionButton";
+import { useDrawing } from "@/data/stores/drawing";
+
+type Props = { label: string; onPress: () => void; testID: string; isBusy?: boolean };
+
+/** A screen's main button. It takes no tap while a draw is being made, or just after. */
+export function DrawButton({ isBusy, ...button }: Props): ReactElement {
+  const isDrawing = useDrawing((state) => state.isBusy);
+  return <ActionButton look="filled" isBusy={isBusy || isDrawing} {...button} />;
+}

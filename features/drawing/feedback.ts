@@ -1,0 +1,10 @@
+import { useSettings } from "@/data/stores/saved";
+import { playSound, type Effect } from "@/platform/sound";
+import { vibrate } from "@/platform/vibration";
+
+/** Sound and vibration, as far as each is switched on. If either fails, the draw goes on without it. */
+export function giveFeedback(effect: Effect): void {
+  const { sound, vibration } = useSettings.getState();
+  if (sound) playSound(effect).catch(() => {});
+  if (vibration) vibrate(effect).catch(() => {});
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
+import { layout, useSurfaces } from "@/components/layout";
+import { Tappable } from "@/components/Tappable";
+import { formatMoment } from "@/core/dates";
+import { KIND_LABELS } from "@/core/describe";
+import type { DrawHeading } from "@/core/draw";
+import { grouped } from "@/core/wording";
+import { SPACE } from "@/theme/tokens";
+
+import { FORM_OF_KIND } from "../navigation/routes";
+import { TAB_ICONS } from "../navigation/tabs";
+
+export const DrawRow = memo(function DrawRow({ heading }: { heading: DrawHeading }): ReactElement {
+  const navigation = useNavigation();
+  const { id, kind, title, summary, call, createdAt } = heading;
+  const facts = [
+    KIND_LABELS[kind],
+    call !== null && `Call ${grouped(call)}`,
+    formatMoment(createdAt),
+  ];
+  return (
+    <Tappable
+      onPress={() => navigation.navigate("DrawDetail", { id })}
+      style={[useSurfaces().item, styles.row]}
+      testID="history-row"
+    >
+      <Icon name={TAB_ICONS[FORM_OF_KIND[kind]]} tone="accentText" />
+      <View style={layout.fill}>
+        <AppText variant="strong" tone="secondaryText" numberOfLines={1} style={layout.usersText}>
+          {title}
+        </AppText>
+        <AppText variant="heading" numberOfLines={2} style={layout.usersText}>
+          {summary}
+        </AppText>
+        <AppText variant="small" tone="secondaryText">
+          {facts.filter(Boolean).join(" · ")}
+        </AppText>
+      </View>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.md },
+});

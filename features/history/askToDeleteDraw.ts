@@ -1,0 +1,18 @@
+import { confirm } from "@/components/dialogs";
+import { attempt } from "@/data/stores/faults";
+import { deleteDraw } from "@/data/stores/history";
+
+export function askToDeleteDraw(id: string, onDeleted?: () => void): Promise<void> {
+  return attempt(async () => {
+    if (
+      !(await confirm(
+        "Delete this draw?",
+        "It leaves History for good. Nothing goes back into an urn.",
+        "Delete",
+      ))
+    )
+      return;
+    await deleteDraw(id);
+    onDeleted?.();
+  });
+}

@@ -1,0 +1,28 @@
+import { MAX_INPUT_BYTES, MAX_INPUT_MEGABYTES } from "@/core/limits";
+import { Refusal } from "@/core/refusal";
+import type { PickedFile } from "@/platform/pickedFile";
+
+const REMEDY = "Save it as UTF-8 text and try again.";
+
+function unreadable(cause: string): Refusal {
+  return new Refusal(`Could not read file. ${cause}`);
+}
+
+function decode(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    throw unreadable(`It is not UTF-8. ${REMEDY}`);
+  }
+}
+
+export async function readFileText(file: PickedFile): Promise<string> {
+  if (file.size > MAX_INPUT_BYTES)
+    throw unreadable(`It is over ${MAX_INPUT_MEGABYTES} MB. Save only the names.`);
+  const bytes = await file.bytes().catch(() => {
+    throw unreadable("It could not be opened. Copy it to this device and try again.");
+  });
+  const text = decode(bytes);
+  if (text.includes("\0")) throw unreadable(`It is not text. ${REMEDY}`);
+  return text;
+}

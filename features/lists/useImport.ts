@@ -1,0 +1,63 @@
+import { useState } from "react";
+
+import { showNotice } from "@/components/Notices";
+import { toBlocks } from "@/core/blocks";
+import { MAX_NAME_LENGTH } from "@/core/limits";
+import { cutWarning, type Reading } from "@/core/names/reader";
+import { tidy } from "@/core/names/rows";
+import { Refusal } from "@/core/refusal";
+import { counted, shortened } from "@/core/wording";
+import { messageOf } from "@/data/stores/faults";
+import { saveList } from "@/data/stores/lists";
+import { pickTextFile } from "@/platform/files";
+
+import { passGate } from "../unlock/unlocking";
+import { namesInFile } from "./fileNames";
+import { needsQuestion, surveyFile, type FileSurvey } from "./fileSurvey";
+import { readFileText } from "./fileText";
+
+export type Question = {
+  text: string;
+  survey: FileSurvey;
+  answer: (reading: Reading | null) => void;
+};
+
+type Progress = { question?: Question; error?: string; warning?: string | null };
+
+function listNameOf(fileName: string): string {
+  return (
+    shortened(tidy(fileName.replace(/\.[a-z]{2,4}$/i, "")), MAX_NAME_LENGTH) || "Imported list"
+  );
+}
+
+/** Takes a file from the picker to a saved list, by way of one question if it is ambiguous. */
+export function useImport(): Progress & { start: () => Promise<void> } {
+  const [progress, setProgress] = useState<Progress>({});
+
+  async function read(text: string): Promise<Reading | null> {
+    const survey = surveyFile(text);
+    if (!needsQuestion(survey)) return namesInFile(text, survey, survey.suggestion);
+    const reading = await new Promise<Reading | null>((answer) =>
+      setProgress({ question: { text, survey, answer } }),
+    );
+    setProgress({});
+    return reading;
+  }
+
+  async function importFile(): Promise<void> {
+    const file = (await passGate("Importing a file")) && (await pickTextFile());
+    if (!file) return;
+    setProgress({});
+    const reading = await read(await readFileText(file).finally(file.discard));
+    if (!reading) return;
+    if (reading.found === 0) throw new Refusal("There are no names in the file.");
+    await saveList(null, listNameOf(file.name), toBlocks(reading.names));
+    setProgress({ warning: cutWarning(reading.found) });
+    showNotice(`Imported ${counted(reading.names.length, "name")}`);
+  }
+
+  return {
+    ...progress,
+    start: () => importFile().catch((error) => setProgress({ error: messageOf(error) })),
+  };
+}

@@ -1,0 +1,91 @@
+import { memo, useMemo, useRef, useState, type ReactElement } from "react";
+import { Animated, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import { AppText } from "@/components/AppText";
+import { IconAction } from "@/components/IconAction";
+import { layout, useSurfaces } from "@/components/layout";
+import { RADIUS, SPACE, TOUCH } from "@/theme/tokens";
+
+type Props = {
+  name: string;
+  position: number;
+  onMove: (position: number, by: number) => void;
+  onRemove: (position: number) => void;
+};
+
+const DRAG_SLOP = 4;
+
+const MOVES = [
+  { name: "up", label: "Move up" },
+  { name: "down", label: "Move down" },
+];
+
+/** Dragging the handle moves the name. Tapping it moves the name up by one. */
+export const NameChip = memo(function NameChip({
+  name,
+  position,
+  onMove,
+  onRemove,
+}: Props): ReactElement {
+  const surfaces = useSurfaces();
+  const [translateY] = useState(() => new Animated.Value(0));
+  const [isDragged, setDragged] = useState(false);
+  const pitch = useRef(TOUCH + SPACE.xs);
+  // A browser ends a drag with a click, which is not a tap.
+  const wasDragged = useRef(false);
+
+  const drag = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetY([-DRAG_SLOP, DRAG_SLOP])
+        .onStart(() => setDragged((wasDragged.current = true)))
+        .onUpdate(({ translationY }) => translateY.setValue(translationY))
+        .onEnd(({ translationY }) => onMove(position, Math.round(translationY / pitch.current)))
+        .onFinalize(() => {
+          translateY.setValue(0);
+          setDragged(false);
+          setTimeout(() => (wasDragged.current = false));
+        }),
+    [onMove, position, translateY],
+  );
+
+  return (
+    <Animated.View
+      onLayout={({ nativeEvent }) => (pitch.current = nativeEvent.layout.height + SPACE.xs)}
+      style={[
+        surfaces.item,
+        styles.chip,
+        isDragged && surfaces.highlight,
+        { transform: [{ translateY }] },
+      ]}
+    >
+      <GestureDetector gesture={drag}>
+        <View collapsable={false}>
+          <IconAction
+            icon="drag"
+            label={`Move ${name} up`}
+            onPress={() => wasDragged.current || onMove(position, -1)}
+            accessibilityActions={MOVES}
+            onAccessibilityAction={({ nativeEvent }) =>
+              onMove(position, nativeEvent.actionName === "up" ? -1 : 1)
+            }
+            testID="name-chip-move"
+          />
+        </View>
+      </GestureDetector>
+      <AppText numberOfLines={1} style={[layout.fill, layout.usersText]} testID="name-chip">
+        {name}
+      </AppText>
+      <IconAction
+        icon="close"
+        label={`Remove ${name}`}
+        onPress={() => onRemove(position)}
+        testID="name-chip-remove"
+      />
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({ chip: { borderRadius: RADIUS.pill, gap: 0 } });

@@ -1,0 +1,26 @@
+import type { NameConfig } from "@/core/names/config";
+import { readWholeNumber } from "@/core/numbers/text";
+import type { PoolRequest } from "@/core/outcome";
+import { EMPTY_ROSTER, type Drafts } from "@/data/drafts";
+
+import { namesIn, viewOf } from "./roster";
+
+type Draft = Drafts["names"];
+
+export function namesRequest(draft: Draft): PoolRequest {
+  const { allowDuplicates, urn, listId } = draft;
+  const entries = namesIn(draft);
+  return {
+    kind: "name",
+    rules: { entries, allowDuplicates, count: readWholeNumber(draft.count, "count"), urn, listId },
+  };
+}
+
+/** The pool that the draft describes, whatever its count says, or null if its text cannot be read. */
+export function namesPool(draft: Draft): PoolRequest | null {
+  return viewOf(draft).error ? null : namesRequest({ ...draft, count: "1" });
+}
+
+export function namesDraftOf({ count, ...rules }: NameConfig): Draft {
+  return { ...EMPTY_ROSTER, ...rules, count: String(count) };
+}

@@ -1,0 +1,98 @@
+import { appended, haveSameItems, type Blocks } from "@/core/blocks";
+import { cutWarning, readNames, readOneName } from "@/core/names/reader";
+import { withoutTicket, withTicketMoved } from "@/core/names/tickets";
+import { orRefusal, Refusal } from "@/core/refusal";
+import { EMPTY_ROSTER, type Roster } from "@/data/drafts";
+import type { SavedList } from "@/data/repositories/listsRepo";
+
+// The names of a form are its `entries`, then whatever its text area holds. Each function here
+// gives a change to a roster, or throws a refusal and changes nothing.
+
+/** A paste that takes the text past this becomes chips at once: long text makes any field slow. */
+const LONGEST_TEXT = 4000;
+/** More than this in one change is a paste. Typing is never folded, which would split a name. */
+const LONGEST_KEYSTROKE = 100;
+/** A faulty paste up to this long stays in the field to be mended. */
+const LONGEST_FAULTY_TEXT = 400_000;
+
+type Typed = { text: string; names: Blocks<string>; warning: string | null };
+
+const lastTyped = new WeakMap<Blocks<string>, Typed>();
+
+function read({ entries, text }: Roster): Typed {
+  const known = lastTyped.get(entries);
+  if (known?.text === text) return known;
+  const { names, found } = readNames(text, entries.length);
+  const typed = {
+    text,
+    names: appended(entries, names),
+    warning: cutWarning(entries.length + found),
+  };
+  lastTyped.set(entries, typed);
+  return typed;
+}
+
+export function namesIn(roster: Roster): Blocks<string> {
+  return read(roster).names;
+}
+
+export type RosterView = { names: Blocks<string>; warning: string | null; error: Refusal | null };
+
+/** The roster as far as it can be read. */
+export function viewOf(roster: Roster): RosterView {
+  const typed = orRefusal(() => read(roster));
+  if (typed instanceof Refusal) return { names: roster.entries, warning: null, error: typed };
+  return { names: typed.names, warning: typed.warning, error: null };
+}
+
+export type RosterChange = Partial<Roster> & { warning?: string | null };
+
+export function withText(roster: Roster, text: string): RosterChange {
+  const isLongPaste =
+    text.length > LONGEST_TEXT && Math.abs(text.length - roster.text.length) > LONGEST_KEYSTROKE;
+  if (!isLongPaste) return { text };
+  const { names, warning, error } = viewOf({ ...roster, text });
+  if (!error) return { entries: names, text: "", warning };
+  if (text.length > LONGEST_FAULTY_TEXT) throw error;
+  return { text };
+}
+
+export function withSingleAdded(roster: Roster): RosterChange {
+  const names = namesIn(roster);
+  return {
+    entries: appended(names, [readOneName(roster.single, names.length)]),
+    text: "",
+    single: "",
+  };
+}
+
+export function withChipRemoved(
+  roster: Roster,
+  position: number,
+  allowDuplicates: boolean,
+): RosterChange {
+  return { entries: withoutTicket(namesIn(roster), position, allowDuplicates), text: "" };
+}
+
+export function withChipMoved(
+  roster: Roster,
+  position: number,
+  by: number,
+  allowDuplicates: boolean,
+): RosterChange {
+  return { entries: withTicketMoved(namesIn(roster), position, by, allowDuplicates), text: "" };
+}
+
+export function rosterOfList({ id, items }: SavedList): Roster {
+  return { ...EMPTY_ROSTER, entries: items, listId: id };
+}
+
+/** Whether the roster holds exactly these names, and nothing that could not be read. */
+export function holdsOnly(roster: Roster, names: Blocks<string>): boolean {
+  const view = viewOf(roster);
+  return !view.error && haveSameItems(view.names, names);
+}
+
+export function isBlank(roster: Roster): boolean {
+  return roster.entries.length === 0 && roster.text.trim() === "";
+}

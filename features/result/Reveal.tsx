@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from "react";
+import { Pressable } from "react-native";
+
+import { ActionButton } from "@/components/ActionButton";
+import { Footer } from "@/components/Footer";
+import { layout } from "@/components/layout";
+import { Scroller } from "@/components/Scroller";
+import { formatMoment } from "@/core/dates";
+import type { Draw } from "@/core/draw";
+import { grouped } from "@/core/wording";
+
+import { DrawButton } from "../drawing/DrawButton";
+import { Confetti } from "./Confetti";
+import { DrawTitle } from "./DrawTitle";
+import { ResultActions } from "./ResultActions";
+import { resultRows } from "./resultRows";
+import { useReveal } from "./useReveal";
+
+function captionOf(draw: Draw): string {
+  if (draw.call === null || !("poolSize" in draw)) return formatMoment(draw.createdAt);
+  const left = draw.poolSize - draw.result.length;
+  return `Call ${grouped(draw.call)} · ${left === 0 ? "the last" : `${grouped(left)} left`} in the urn`;
+}
+
+export function Reveal({ draw }: { draw: Draw }): ReactElement {
+  const [rows] = useState(() => resultRows(draw));
+  const reveal = useReveal(draw, rows);
+  return (
+    <>
+      {/* A tap anywhere hurries the reveal. The Next button does the same for other ways of input. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={reveal.isDone ? undefined : reveal.showNext}
+        style={layout.fill}
+        testID="result-stage"
+      >
+        <Scroller rowCount={reveal.shown} renderRow={rows.render} followsEnd={reveal.isStepping}>
+          <DrawTitle draw={draw} caption={captionOf(draw)} />
+        </Scroller>
+      </Pressable>
+      {reveal.isDone ? (
+        <ResultActions draw={draw} />
+      ) : (
+        <Footer>
+          <ActionButton
+            label={`Show the rest (${grouped(rows.count - reveal.shown)})`}
+            onPress={reveal.showAll}
+            testID="result-show-all"
+          />
+          <DrawButton label="Next" onPress={reveal.showNext} testID="result-next" />
+        </Footer>
+      )}
+      {reveal.isDone && reveal.isFresh && <Confetti />}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { layout, useSurfaces } from "@/components/layout";
+import { teamName } from "@/core/describe";
+import { counted } from "@/core/wording";
+import { ACCENT_KEYS } from "@/theme/accents";
+import { InAccent } from "@/theme/InAccent";
+import { RADIUS, SPACE } from "@/theme/tokens";
+import { makeStyles } from "@/theme/usePalette";
+
+/** A larger team goes on over several cards, so that no row of the list is slow to build. */
+export const MEMBERS_PER_CARD = 40;
+
+type Props = { team: number; members: readonly string[]; from: number };
+
+function Card({ team, members, from }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      style={[useSurfaces().highlight, styles.card]}
+      testID={from === 0 ? "result-team" : undefined}
+    >
+      <View style={styles.band}>
+        <AppText role="heading" variant="heading" tone="onFill" style={layout.fill}>
+          {teamName(team)}
+        </AppText>
+        <AppText variant="strong" tone="onFill">
+          {from === 0 ? counted(members.length, "person", "people") : "continued"}
+        </AppText>
+      </View>
+      <View style={styles.members}>
+        {members.slice(from, from + MEMBERS_PER_CARD).map((member, index) => (
+          <AppText key={index} variant="strong" style={layout.usersText} testID="result-member">
+            {member}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export const TeamCard = memo(function TeamCard(props: Props): ReactElement {
+  // A stride of five puts unlike hues side by side.
+  const accent = ACCENT_KEYS[(props.team * 5) % ACCENT_KEYS.length];
+  return (
+    <InAccent accent={accent}>
+      <Card {...props} />
+    </InAccent>
+  );
+});
+
+const useStyles = makeStyles((palette) => ({
+  card: { borderWidth: 1, borderRadius: RADIUS.md, overflow: "hidden", marginBottom: SPACE.sm },
+  band: {
+    ...layout.row,
+    backgroundColor: palette.fill,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+  },
+  members: { padding: SPACE.md, gap: SPACE.xs },
+}));

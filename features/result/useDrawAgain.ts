@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { showNotice } from "@/components/Notices";
+import type { Draw } from "@/core/draw";
+import { repeatDraw } from "@/data/stores/drawing";
+import { useNamesDraft, useNumbersDraft } from "@/data/stores/saved";
+import { useUrns } from "@/data/stores/urns";
+import { poolHasChanged, scopeOf } from "@/core/urn";
+import { DAMAGED } from "@/data/storage/damage";
+
+import { useShowResult } from "../drawing/useShowResult";
+import { confirmReplace } from "../names/confirmReplace";
+import { namesDraftOf, namesPool } from "../names/namesDraft";
+import { holdsOnly } from "../names/roster";
+import { FORM_OF_KIND } from "../navigation/routes";
+import { numbersDraftOf } from "../numbers/numbersDraft";
+
+/** Whether the Names form is the pool of its urn's latest draw, so that History holds its names. */
+function isNamesFormInHistory(): boolean {
+  const pool = namesPool(useNamesDraft.getState());
+  const session = pool && useUrns.getState()[scopeOf(pool)];
+  return Boolean(session && session !== DAMAGED && !poolHasChanged(session, pool));
+}
+
+/** Puts a draw's rules into its form, unless the user would rather keep the names that are there. */
+async function fillForm(draw: Draw): Promise<boolean> {
+  if (draw.kind === "number") useNumbersDraft.update(numbersDraftOf(draw.rules));
+  if (draw.kind !== "name") return true;
+  const draft = useNamesDraft.getState();
+  const mayReplace =
+    holdsOnly(draft, draw.rules.entries) || isNamesFormInHistory() || (await confirmReplace(draft));
+  if (mayReplace) useNamesDraft.update(namesDraftOf(draw.rules));
+  return mayReplace;
+}
+
+export function useDrawAgain(draw: Draw): () => Promise<void> {
+  const navigation = useNavigation();
+  const showResult = useShowResult();
+  return async () => {
+    const made = await repeatDraw(draw);
+    if (made !== "poolChanged") return made ? showResult(made) : undefined;
+    if (!(await fillForm(draw))) return;
+    navigation.navigate(FORM_OF_KIND[draw.kind]);
+    showNotice("That urn was reset or changed, so nothing was drawn. Here are its rules.");
+  };
+}

@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { ActionButton } from "@/components/ActionButton";
+import { layout } from "@/components/layout";
+import type { Draw } from "@/core/draw";
+import { attempt } from "@/data/stores/faults";
+import { shareText } from "@/platform/share";
+
+import { passGate } from "../unlock/unlocking";
+import { CardCapture } from "./CardCapture";
+import { fileStemOf, textOf } from "./shareText";
+
+export function ShareButtons({ draw }: { draw: Draw }): ReactElement {
+  const [isCapturing, setCapturing] = useState(false);
+  return (
+    <View style={layout.wrappingRow}>
+      <ActionButton
+        label="Share text"
+        onPress={() => attempt(() => shareText(textOf(draw), fileStemOf(draw)))}
+        style={layout.grow}
+        testID="result-share-text"
+      />
+      <ActionButton
+        label="Share image"
+        onPress={async () => setCapturing(await passGate("Sharing an image"))}
+        style={layout.grow}
+        testID="result-share-image"
+      />
+      {isCapturing && <CardCapture draw={draw} onDone={() => setCapturing(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,96 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ComponentProps, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { layout } from "@/components/layout";
+import { formatMomentWithZone } from "@/core/dates";
+import { rulesOf } from "@/core/describe";
+import type { Draw } from "@/core/draw";
+import { shortened } from "@/core/wording";
+import { SPACE } from "@/theme/tokens";
+import { usePalette } from "@/theme/usePalette";
+
+import { heroSize } from "../result/heroSize";
+import { cardContent } from "./cardContent";
+
+/** 4:5, which chats show whole and stories centre. */
+export const CARD = { width: 360, height: 450 };
+
+/** The picture is the same whatever the sender's text size. */
+function CardText(props: ComponentProps<typeof AppText>): ReactElement {
+  return <AppText tone="onFill" allowFontScaling={false} {...props} />;
+}
+
+function CardBody({ draw }: { draw: Draw }): ReactElement {
+  const content = cardContent(draw);
+  if ("hero" in content) {
+    const fontSize = heroSize(content.hero, CARD.width - 2 * SPACE.xl);
+    return (
+      <>
+        <CardText variant="hero" style={[layout.centredText, { fontSize }]}>
+          {content.hero}
+        </CardText>
+        <CardText variant="strong" style={layout.centredText}>
+          {content.caption}
+        </CardText>
+      </>
+    );
+  }
+  const isTeams = content.lines > 1;
+  return (
+    <>
+      {content.rows.map(({ lead, text }, index) => (
+        <View key={lead} style={layout.row}>
+          <CardText variant="heading" style={isTeams ? styles.team : styles.place}>
+            {lead}
+          </CardText>
+          <CardText
+            variant={!isTeams && index === 0 ? "heading" : "strong"}
+            numberOfLines={content.lines}
+            style={[layout.fill, layout.usersText]}
+          >
+            {text}
+          </CardText>
+        </View>
+      ))}
+      <CardText variant="strong">{content.more}</CardText>
+    </>
+  );
+}
+
+export function ShareCard({ draw }: { draw: Draw }): ReactElement {
+  const { fill, fillShaded } = usePalette();
+  const rules = rulesOf(draw, 3).map(({ label, value }) => `${label}: ${value}`);
+  return (
+    <LinearGradient colors={[fill, fillShaded]} style={styles.card} testID="share-card">
+      <View>
+        <CardText variant="caps">Raffle Draw</CardText>
+        <CardText
+          variant={draw.title.length > 18 ? "heading" : "title"}
+          numberOfLines={2}
+          style={layout.usersText}
+        >
+          {shortened(draw.title, 56)}
+        </CardText>
+      </View>
+      <View style={styles.body}>
+        <CardBody draw={draw} />
+      </View>
+      <View>
+        <CardText variant="tab">{formatMomentWithZone(draw.createdAt)}</CardText>
+        <CardText variant="tab" style={styles.rules}>
+          {rules.join(" · ")}
+        </CardText>
+      </View>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...CARD, paddingHorizontal: SPACE.xl, paddingVertical: SPACE.lg, overflow: "hidden" },
+  body: { flex: 1, justifyContent: "center", gap: SPACE.xs },
+  place: { width: SPACE.lg },
+  team: { width: 72 },
+  rules: { fontWeight: "500" },
+});

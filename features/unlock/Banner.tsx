@@ -1,0 +1,17 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { useDrawing } from "@/data/stores/drawing";
+import { useHistory } from "@/data/stores/history";
+import { bannerAd } from "@/platform/ads";
+
+import { useUnlockStatus } from "./useUnlockStatus";
+
+/** The banner's place. It is empty while unlocked, and from a tap on Draw to the end of the reveal. */
+export function Banner(): ReactNode {
+  const isFocused = useIsFocused();
+  const isDrawing = useDrawing((state) => state.isBusy);
+  const isRevealing = useHistory(({ current }) => current?.revealed === false);
+  const { minutesLeft } = useUnlockStatus();
+  return isFocused && !isDrawing && !isRevealing && minutesLeft === 0 ? bannerAd.render() : null;
+}
