@@ -1,3 +1,6 @@
+// A zone with daylight saving, so that tests of local days mean the same on every machine.
+process.env.TZ = "Europe/Paris";
+
 const shared = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   modulePathIgnorePatterns: ["<rootDir>/.cache", "<rootDir>/dist"],

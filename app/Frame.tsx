@@ -4,8 +4,8 @@ import { Portal } from "react-native-paper";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { DialogHost } from "@/components/DialogHost";
+import { Faults } from "@/components/Faults";
 import { layout } from "@/components/layout";
-import { Notices } from "@/components/Notices";
 import { useOverlayCount } from "@/components/overlays";
 import { usePalette } from "@/theme/usePalette";
 
@@ -25,7 +25,7 @@ export function Frame({ children }: { children: ReactNode }): ReactElement {
             style={layout.fill}
           >
             <SafeAreaView edges={["top", "left", "right"]} style={layout.fill}>
-              <Notices />
+              <Faults />
               {children}
             </SafeAreaView>
           </View>

@@ -6,6 +6,7 @@ import {
   useNavigationState,
 } from "@react-navigation/native";
 import { useMemo, type ReactElement, type ReactNode } from "react";
+import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 
 import type { DrawHeading } from "@/core/draw";
@@ -26,7 +27,7 @@ import { usePalette } from "@/theme/usePalette";
 import { TabBar } from "./TabBar";
 
 // Off by default on the web, where a covered screen would still take keyboard focus.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 
 const Tabs = createBottomTabNavigator<Routes>();
 

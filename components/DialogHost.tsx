@@ -108,5 +108,5 @@ const useStyles = makeStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.hairline,
   },
-  body: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm, gap: SPACE.sm },
+  body: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm, gap: SPACE.md },
 }));

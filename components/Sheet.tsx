@@ -56,7 +56,10 @@ export function Sheet({ title, onDismiss, footer, children, testID }: Props): Re
               </AppText>
             </View>
           </GestureDetector>
-          <ScrollView style={styles.shrinks} contentContainerStyle={[layout.column, layout.stack]}>
+          <ScrollView
+            style={styles.shrinks}
+            contentContainerStyle={[layout.column, layout.stack, styles.body]}
+          >
             {children}
           </ScrollView>
           <Footer>{footer}</Footer>
@@ -79,6 +82,7 @@ const useStyles = makeStyles((palette) => ({
     borderColor: palette.hairline,
   },
   shrinks: { flexShrink: 1 },
+  body: { paddingBottom: SPACE.sm },
   top: { paddingVertical: SPACE.sm, gap: SPACE.sm },
   handle: {
     alignSelf: "center",

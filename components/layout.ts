@@ -29,6 +29,7 @@ export const useSurfaces = makeStyles((palette) => {
     card: { ...outlined, borderRadius: RADIUS.lg, padding: SPACE.md, gap: SPACE.sm },
     /** One item of a list. */
     item: { ...outlined, ...layout.row, borderRadius: RADIUS.md, marginBottom: SPACE.xs },
+    accentEdge: { backgroundColor: palette.card, borderColor: palette.accentMark },
     highlight: { backgroundColor: palette.wash, borderColor: palette.accentMark },
     filled: { backgroundColor: palette.fill, borderWidth: 1, borderColor: palette.accentMark },
   };

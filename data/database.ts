@@ -40,7 +40,7 @@ async function open(records: Records): Promise<void> {
   await records.recover();
   if (format && format !== DAMAGED) return;
   // A full store must still open, and data with no version is version 1.
-  await records.save([["format", { version: FORMAT_VERSION }]]).catch(() => {});
+  await records.overwrite(["format", { version: FORMAT_VERSION }]).catch(() => {});
 }
 
 export function createDatabase(store: KeyValueStore, events: StorageEvents): Database {

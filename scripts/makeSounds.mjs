@@ -10,7 +10,7 @@ const clack = (start, pitch, loudness) =>
 const EFFECTS = {
   tick: [[0, 880, 0.025, 0.4]],
   finish: [523, 659, 784, 1047].map((pitch, note) => [note * 0.07, pitch, 0.11, 0.24]),
-  roll: [0.43, 0.48, 0.56, 0.74, 0.8, 0.95, 1.04, 1.16, 1.23, 1.33, 1.39].flatMap((start, bounce) =>
+  roll: [0.53, 0.58, 0.66, 0.88, 0.95, 1.1, 1.2, 1.33, 1.41, 1.52, 1.58].flatMap((start, bounce) =>
     clack(start, 900 + ((bounce * 370) % 700), 0.8 * 0.84 ** bounce),
   ),
 };

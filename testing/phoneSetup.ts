@@ -1,1 +1,78 @@
+// The native modules, replaced by ones that share a `phone` across relaunches of the app.
 import "react-native-gesture-handler/jestSetup";
+
+import { memoryStore } from "./memoryStore";
+import { seededWords } from "./words";
+
+beforeEach(() => {
+  const words = seededWords(2027);
+  globalThis.phone = {
+    store: memoryStore(),
+    fillRandom: (batch) => batch.forEach((_, at) => (batch[at] = words.nextWord())),
+    isConnected: true,
+    hasSensor: true,
+    motionListeners: new Set(),
+    play: jest.fn(async () => {}),
+    vibrate: jest.fn(async () => {}),
+    configureNetInfo: jest.fn(),
+    shareFile: jest.fn(async () => {}),
+    capture: jest.fn(async () => "/tmp/capture.png"),
+    files: new Map(),
+    picked: null,
+  };
+  jest.useFakeTimers({ now: new Date(2027, 2, 1, 20).getTime() });
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+  jest.restoreAllMocks();
+});
+
+jest.mock("@react-native-async-storage/async-storage", () => ({
+  multiGet: async (keys) =>
+    (await globalThis.phone.store.read(keys)).map((value, at) => [keys[at], value]),
+  multiSet: (entries) => globalThis.phone.store.write(entries),
+  multiRemove: (keys) => globalThis.phone.store.remove(keys),
+  getAllKeys: () => globalThis.phone.store.keys(),
+}));
+jest.mock("@react-native-community/netinfo", () => ({
+  configure: (settings) => globalThis.phone.configureNetInfo(settings),
+  fetch: async () => ({ isConnected: globalThis.phone.isConnected }),
+}));
+jest.mock("expo-crypto", () => ({
+  getRandomValues: (batch) => globalThis.phone.fillRandom(batch),
+}));
+jest.mock("expo-av", () => ({
+  Audio: {
+    Sound: { createAsync: async () => ({ sound: { replayAsync: globalThis.phone.play } }) },
+  },
+}));
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  impactAsync: (style) => globalThis.phone.vibrate(style),
+  notificationAsync: (type) => globalThis.phone.vibrate(type),
+}));
+jest.mock("expo-sensors", () => ({
+  Accelerometer: {
+    isAvailableAsync: async () => globalThis.phone.hasSensor,
+    setUpdateInterval() {},
+    addListener(listener) {
+      globalThis.phone.motionListeners.add(listener);
+      return { remove: () => globalThis.phone.motionListeners.delete(listener) };
+    },
+  },
+}));
+jest.mock("expo-gl", () => ({ GLView: require("react-native").View }));
+jest.mock("expo-font", () => ({ isLoaded: () => true, loadAsync: async () => {} }));
+jest.mock("expo-sharing", () => ({ shareAsync: (...call) => globalThis.phone.shareFile(...call) }));
+jest.mock("react-native-view-shot", () => ({
+  captureRef: (_view, size) => globalThis.phone.capture(size),
+}));
+jest.mock("expo-document-picker", () => ({
+  getDocumentAsync: async () => ({ assets: globalThis.phone.picked }),
+}));
+jest.mock("expo-file-system", () => require("./memoryFiles"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);

@@ -13,7 +13,7 @@ const WASH_OPACITY = 0.14;
 const PRESS_OPACITY = 0.07;
 const HAIRLINE_OPACITY = 0.14;
 const PRESS_SHIFT = 0.09;
-const SHADE_SHIFT = 0.16;
+const SHADED_SHARE = 0.36;
 
 function shifted(color: string, change: number): string {
   return shadesOf(color)(lightnessOf(color) + change);
@@ -62,7 +62,7 @@ function derivePalette(accent: string, mode: Mode): Palette {
     accentMark: derive("accentMark", accent),
     switchTrack: derive("switchTrack", accent),
     fillPressed: derive("fillPressed", pressedFill(accent, onFill)),
-    fillShaded: derive("fillShaded", shifted(accent, -SHADE_SHIFT)),
+    fillShaded: derive("fillShaded", shifted(accent, -SHADED_SHARE * lightnessOf(accent))),
     snackbarText: derive("snackbarText", neutrals.ground),
     snackbarAction: derive("snackbarAction", accent),
     hairline: flatten(text, HAIRLINE_OPACITY, neutrals.card),

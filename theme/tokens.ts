@@ -13,7 +13,7 @@ export const NEUTRALS = {
     text: "#F5F3EA",
     secondaryText: "#A7A8B8",
     error: "#EF6F91",
-    switchThumb: "#F5F3EA",
+    switchThumb: "#FFFFFF",
   },
   light: {
     ground: "#F5EFE3",

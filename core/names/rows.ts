@@ -13,6 +13,9 @@ const ONLY_MARKS = /^[\u200C-\u200F\u202A-\u202E\u2066-\u2069 ]*$/;
 const SEPARATOR_MARK = "\x1F";
 const STRAY_QUOTE_MARK = "\x01";
 
+/** The lines round a list that was copied from a chat. */
+const CODE_FENCE = /^```\w*\s*$/;
+
 const MOST_STRAY_QUOTES = 8;
 const MOST_LINES_IN_A_CELL = 50;
 
@@ -81,6 +84,7 @@ export function* rowsOf(text: string, delimiter: Delimiter): Generator<string[]>
 
   for (let at = 0; at < lines.length; at++) {
     const line = delimiter ? lines[at] : lines[at].replaceAll("\t", " ");
+    if (line[0] === "`" && CODE_FENCE.test(line)) continue;
     let cells: string[] | null = null;
     if (line.includes('"')) {
       const last = delimiter ? lastLineOfRow(lines, at) : at;

@@ -79,7 +79,7 @@ export function createDrawsRepo(records: Records): DrawsRepo {
     async amend(id, patch) {
       const draw = await load(id);
       if (draw === null || draw === DAMAGED) throw new Error("This draw can no longer be read.");
-      await records.save([[PREFIX + id, { ...draw, ...patch }]]);
+      await records.overwrite([PREFIX + id, { ...draw, ...patch }]);
     },
     async remove(id) {
       const [text] = await records.read([PREFIX + id]);
@@ -91,7 +91,7 @@ export function createDrawsRepo(records: Records): DrawsRepo {
       await records.remove(await records.names(PREFIX));
       span = { first: next, next };
       // The draws are gone either way. An unsaved `first` only makes paging look further back.
-      await records.save([["history", span]]).catch(() => {});
+      await records.overwrite(["history", span]).catch(() => {});
     },
   };
 }

@@ -20,7 +20,7 @@ export function createSingleRepo<T>(
   const change = (value: T): Change => [name, value];
   return {
     change,
-    save: (value) => records.save([change(value)]),
+    save: (value) => records.overwrite(change(value)),
     async load() {
       const value = await records.load(name, schema);
       return value === null || value === DAMAGED ? initial : value;

@@ -12,12 +12,14 @@ type Unfinished = { undo: Map<string, string | null>; reached: "journal" | "entr
 export type Journaled = KeyValueStore & {
   /** Undoes a write that a crash cut short. Call it once, before anything else. */
   recover: () => Promise<void>;
+  /** Writes one key with no journal, so it works in a full store if the value does not grow. */
+  overwrite: (entry: Entry) => Promise<void>;
   /** Resolves once no write is left half done. */
   settle: () => Promise<void>;
 };
 
 /**
- * Makes a write of several keys all or nothing, which multiSet is only on Android.
+ * Makes a write all or nothing, which multiSet is only on Android, and undoes one that fails.
  *
  * The keys' former values go into a journal, then the keys are written in one call, and removing
  * the journal commits them. A journal that is still there means: put those values back.
@@ -50,7 +52,8 @@ export function withJournal(disk: KeyValueStore, onDamage: (name: string) => voi
     return settle().catch(() => {});
   }
 
-  async function writeTogether(entries: readonly Entry[]): Promise<void> {
+  async function write(entries: readonly Entry[]): Promise<void> {
+    await settle();
     const former = await disk.read(entries.map(([key]) => key));
     unfinished = {
       undo: new Map(entries.map(([key], at) => [key, former[at]])),
@@ -86,9 +89,10 @@ export function withJournal(disk: KeyValueStore, onDamage: (name: string) => voi
         ? keys.map((key, at) => (undo.has(key) ? (undo.get(key) ?? null) : values[at]))
         : values;
     },
-    async write(entries) {
+    write,
+    async overwrite(entry) {
       await settle();
-      await (entries.length > 1 ? writeTogether(entries) : disk.write(entries));
+      await disk.write([entry]);
     },
     // Removal is how a full store gets room, so it waits only for an undo that concerns its keys.
     async remove(keys) {

@@ -29,6 +29,8 @@ export type Records = Pick<Journaled, "recover" | "read"> & {
   load: <T>(name: string, schema: Schema<T>) => Promise<T | Damaged | null>;
   /** Saves all of the changes or none. A record that may exist must have been loaded first. */
   save: (changes: readonly Change[]) => Promise<void>;
+  /** A cheaper save of one record, for where it does not matter if a failed one took effect. */
+  overwrite: (change: Change) => Promise<void>;
   remove: (names: readonly string[]) => Promise<void>;
 };
 
@@ -56,7 +58,7 @@ export function createRecords(store: KeyValueStore, events: StorageEvents): Reco
     homes.set(name, { key, references });
   }
 
-  async function save(changes: readonly Change[]): Promise<void> {
+  async function put(changes: readonly Change[], write: Journaled["write"]): Promise<void> {
     try {
       const entries: Entry[] = [];
       for (const [name, record] of changes) {
@@ -64,7 +66,7 @@ export function createRecords(store: KeyValueStore, events: StorageEvents): Reco
         sweeper.keep(referencesIn(text));
         entries.push([homes.get(name)?.key ?? name, text]);
       }
-      await disk.write(entries);
+      await write(entries);
       changes.forEach(([name], at) => noteSaved(name, entries[at]));
     } catch (error) {
       events.onLitter();
@@ -75,7 +77,8 @@ export function createRecords(store: KeyValueStore, events: StorageEvents): Reco
   return {
     exclusive,
     load,
-    save,
+    save: (changes) => put(changes, disk.write),
+    overwrite: (change) => put([change], ([entry]) => disk.overwrite(entry)),
     recover: disk.recover,
     read: disk.read,
     sweep: sweeper.sweep,

@@ -56,6 +56,7 @@ export function DiceTable(): ReactElement {
           <>
             <View
               style={styles.table}
+              testID="dice-tray"
               onLayout={({ nativeEvent }) =>
                 nativeEvent.layout.height > 0 && setSize(nativeEvent.layout)
               }

@@ -7,7 +7,7 @@ const NAME_WORDS =
 
 const OTHER_WORDS =
   "e-?mail|tickets?|id|number|phone|date|timestamp|address|class|group|teams?|list|roster|" +
-  "raffle|draw|giveaway|export|report|sheet";
+  "raffle|draw|giveaway|export|report|sheet|20\\d\\d";
 
 function anyWord(words: string): RegExp {
   return new RegExp(

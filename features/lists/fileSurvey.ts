@@ -34,11 +34,11 @@ export const filledCells = (row: Row): string[] => row.filter((cell) => cell !==
 const isWide = (row: Row): boolean => filledCells(row).length > 1;
 const isFilled = (row: Row): boolean => row.some((cell) => cell !== "");
 
-/** The first rows, from the first filled one on. */
+/** The first filled rows. */
 function sampleOf(text: string, delimiter: Delimiter): Row[] {
   const rows = [];
   for (const row of rowsOf(text, delimiter)) {
-    if (rows.length > 0 || isFilled(row)) rows.push(row);
+    if (isFilled(row)) rows.push(row);
     if (rows.length === SAMPLE_ROWS) break;
   }
   return rows;
@@ -54,7 +54,7 @@ function sharesColumns(rows: readonly Row[]): boolean {
 
 function findTable(text: string): { delimiter: Delimiter; rows: Row[] } | undefined {
   return DELIMITERS.filter((delimiter) => text.includes(delimiter))
-    .map((delimiter) => ({ delimiter, rows: sampleOf(text, delimiter).filter(isFilled) }))
+    .map((delimiter) => ({ delimiter, rows: sampleOf(text, delimiter) }))
     .filter(({ rows }) => sharesColumns(rows))
     .sort((a, b) => b.rows.filter(isWide).length - a.rows.filter(isWide).length)[0];
 }
@@ -70,14 +70,18 @@ function readsAsHeading(row: Row, next: Row | undefined): boolean {
   );
 }
 
-/** Titles and headings of a plain list: up to the last such line, or a lone line set off by a gap. */
-function topOfList(lines: readonly Row[]): Row[] {
-  const rows = lines.filter(isFilled);
-  const candidates = rows.slice(0, Math.min(MOST_TOP_ROWS, rows.length - 1));
-  const isSetOff =
-    rows.length > 2 && !isFilled(lines[1]) && lines[lines.indexOf(rows[1]) + 1] === rows[2];
-  const headings = candidates.map((row, at) => readsAsHeading(row, rows[at + 1]));
-  return candidates.slice(0, Math.max(headings.lastIndexOf(true) + 1, isSetOff ? 1 : 0));
+/** A plain list's leading titles, and all down to a short heading such as "Full name". */
+function topOfList(rows: readonly Row[]): Row[] {
+  let count = 0;
+  rows.slice(0, MOST_TOP_ROWS).forEach((row, at) => {
+    const cells = filledCells(row);
+    const mayBeTop =
+      at === count || (isNameHeading(cells[0]) && cells.join(" ").split(" ").length <= 2);
+    const isOnlyLine = rows.length === 1 && !cells.every(isHeading);
+    const endsSeries = at > 0 && patternOf(cells[0]) === patternOf(filledCells(rows[at - 1])[0]);
+    if (mayBeTop && !isOnlyLine && !endsSeries && readsAsHeading(row, rows[at + 1])) count = at + 1;
+  });
+  return rows.slice(0, count);
 }
 
 function isMostlyData(rows: readonly Row[], column: number): boolean {
@@ -132,10 +136,9 @@ export function surveyFile(text: string): FileSurvey {
   const table = findTable(text);
   if (table) return surveyTable(table.delimiter, table.rows, hasEmails);
 
-  const lines = sampleOf(text, null);
-  const top = topOfList(lines);
-  const hasNames = lines
-    .filter(isFilled)
+  const rows = sampleOf(text, null);
+  const top = topOfList(rows);
+  const hasNames = rows
     .slice(top.length)
     .flat()
     .some((cell) => withoutEmails(cell) !== "");

@@ -1,6 +1,5 @@
 import { useState } from "react";
 
-import { showNotice } from "@/components/Notices";
 import { toBlocks } from "@/core/blocks";
 import { MAX_NAME_LENGTH } from "@/core/limits";
 import { cutWarning, type Reading } from "@/core/names/reader";
@@ -9,6 +8,7 @@ import { Refusal } from "@/core/refusal";
 import { counted, shortened } from "@/core/wording";
 import { messageOf } from "@/data/stores/faults";
 import { saveList } from "@/data/stores/lists";
+import { announce } from "@/platform/announce";
 import { pickTextFile } from "@/platform/files";
 
 import { passGate } from "../unlock/unlocking";
@@ -53,7 +53,7 @@ export function useImport(): Progress & { start: () => Promise<void> } {
     if (reading.found === 0) throw new Refusal("There are no names in the file.");
     await saveList(null, listNameOf(file.name), toBlocks(reading.names));
     setProgress({ warning: cutWarning(reading.found) });
-    showNotice(`Imported ${counted(reading.names.length, "name")}`);
+    announce(`Imported ${counted(reading.names.length, "name")}`);
   }
 
   return {

@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { ActionButton } from "@/components/ActionButton";
 import { askForText } from "@/components/dialogs";
 import { Field } from "@/components/Field";
-import { showNotice } from "@/components/Notices";
 import { Toggle } from "@/components/Toggle";
 import { readTitle } from "@/core/names/reader";
 import { scopeOfList } from "@/core/urn";
 import { saveNamesFormAsList } from "@/data/stores/lists";
 import { useNamesDraft } from "@/data/stores/saved";
+import { announce } from "@/platform/announce";
 
 import { DrawFooter } from "../drawing/DrawFooter";
 import { useDrawAction } from "../drawing/useDrawAction";
@@ -26,7 +26,7 @@ function saveAsList(): Promise<void> {
     initial: "",
     async save(name) {
       await saveNamesFormAsList(readTitle(name), namesIn(useNamesDraft.getState()));
-      showNotice("List saved");
+      announce("List saved");
     },
   });
 }

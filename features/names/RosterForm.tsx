@@ -8,8 +8,9 @@ import { Field } from "@/components/Field";
 import { layout } from "@/components/layout";
 import { Message } from "@/components/Message";
 import { Scroller } from "@/components/Scroller";
-import { NO_BLOCKS, sliceOf } from "@/core/blocks";
-import { counted } from "@/core/wording";
+import { NO_BLOCKS, sliceOf, type Blocks } from "@/core/blocks";
+import { counted, listed, shortened } from "@/core/wording";
+import { SPACE } from "@/theme/tokens";
 
 import { NameChip } from "./NameChip";
 import { isBlank, withSingleAdded, withText } from "./roster";
@@ -29,6 +30,17 @@ type Props = {
   children?: ReactNode;
 };
 
+/** The chips are below the fold on a small phone, so the field says who is in already. */
+function describe(entries: Blocks<string>, merged: number): string {
+  const first = sliceOf(entries, 0, 3).map((name) => shortened(name, 20));
+  return [
+    entries.length > 0 && `Already in: ${listed(first, entries.length)}`,
+    merged > 0 && `${counted(merged, "repeat")} merged`,
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
 /** Names as text, one at a time and as chips: the body of Names, Teams and the list editor. */
 export function RosterForm({
   store,
@@ -42,7 +54,7 @@ export function RosterForm({
   const draft = store.getState();
   const roster = useRoster(store, allowDuplicates);
   const { names, tickets, change } = roster;
-  const merged = names.length - tickets.count;
+
   const singleError = roster.error?.field === "single" ? roster.error : null;
   const addSingle = (): void => change(withSingleAdded);
 
@@ -75,7 +87,7 @@ export function RosterForm({
         value={draft.text}
         onChangeText={(text) => change((current) => withText(current, text))}
         error={error ?? (singleError ? null : roster.error)}
-        hint={merged > 0 ? `${counted(merged, "repeat")} merged` : null}
+        hint={describe(draft.entries, names.length - tickets.count)}
         aside={
           <AppText variant="strong" tone="accentText" testID={`${testID}-total`}>
             {counted(tickets.count, "entry", "entries")}
@@ -108,4 +120,4 @@ export function RosterForm({
   );
 }
 
-const styles = StyleSheet.create({ chipsHeading: { marginVertical: -8 } });
+const styles = StyleSheet.create({ chipsHeading: { marginVertical: -SPACE.sm } });

@@ -1,13 +1,15 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
+import { CommonActions, useNavigation, useRoute } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { IconAction } from "@/components/IconAction";
 import { layout } from "@/components/layout";
+import { Notice } from "@/components/Notice";
 import { SPACE } from "@/theme/tokens";
 
 import { Banner } from "../unlock/Banner";
+import type { FormParams } from "./routes";
 import { TAB_ICONS } from "./tabs";
 
 type Props = { title: string; action?: ReactNode; children: ReactNode };
@@ -15,7 +17,9 @@ type Props = { title: string; action?: ReactNode; children: ReactNode };
 /** A screen's frame. A tab has the gear and a place for the banner; any other screen has Back. */
 export function Page({ title, action, children }: Props): ReactElement {
   const navigation = useNavigation();
-  const isTab = useRoute().name in TAB_ICONS;
+  const route = useRoute();
+  const isTab = route.name in TAB_ICONS;
+  const notice = (route.params as FormParams)?.notice;
   return (
     <View style={layout.fill}>
       <View style={[layout.column, styles.header]}>
@@ -43,6 +47,12 @@ export function Page({ title, action, children }: Props): ReactElement {
         )}
       </View>
       {isTab && <Banner />}
+      {notice && (
+        <Notice
+          text={notice}
+          onDismiss={() => navigation.dispatch(CommonActions.setParams({ notice: undefined }))}
+        />
+      )}
       {children}
     </View>
   );

@@ -5,11 +5,13 @@ import type { DrawKind } from "@/core/outcome";
 /** The forms that can take their names from a saved list. */
 export type ListTaker = "Names" | "Teams";
 
+export type FormParams = { notice?: string } | undefined;
+
 export type Routes = {
-  Numbers: undefined;
-  Names: undefined;
-  Teams: undefined;
-  Dice: undefined;
+  Numbers: FormParams;
+  Names: FormParams;
+  Teams: FormParams;
+  Dice: FormParams;
   History: undefined;
   Result: { id: string };
   DrawDetail: { id: string };

@@ -19,7 +19,7 @@ import { useReveal } from "./useReveal";
 function captionOf(draw: Draw): string {
   if (draw.call === null || !("poolSize" in draw)) return formatMoment(draw.createdAt);
   const left = draw.poolSize - draw.result.length;
-  return `Call ${grouped(draw.call)} · ${left === 0 ? "the last" : `${grouped(left)} left`} in the urn`;
+  return `Call ${grouped(draw.call)} · ${grouped(left)} left in the urn`;
 }
 
 export function Reveal({ draw }: { draw: Draw }): ReactElement {

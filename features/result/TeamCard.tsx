@@ -19,7 +19,7 @@ function Card({ team, members, from }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View
-      style={[useSurfaces().highlight, styles.card]}
+      style={[useSurfaces().accentEdge, styles.card]}
       testID={from === 0 ? "result-team" : undefined}
     >
       <View style={styles.band}>

@@ -19,9 +19,14 @@ export function LoneValue({ value, caption }: { value: string; caption: string }
     Math.min(useWindowDimensions().width, CONTENT_WIDTH) - CARD_INSET,
   );
   return (
-    <View style={[surfaces.card, surfaces.highlight, styles.lone]}>
+    <View style={[surfaces.card, surfaces.accentEdge, styles.lone]}>
       <Icon name="trophy" tone="accentText" size={28} />
-      <AppText variant="hero" style={[styles.hero, { fontSize }]} testID="result-value">
+      <AppText
+        variant="hero"
+        tone="accentText"
+        style={[styles.hero, { fontSize }]}
+        testID="result-value"
+      >
         {value}
       </AppText>
       <AppText variant="caps" tone="secondaryText">

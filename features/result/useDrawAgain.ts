@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { showNotice } from "@/components/Notices";
 import type { Draw } from "@/core/draw";
+import { poolHasChanged, scopeOf } from "@/core/urn";
+import { DAMAGED } from "@/data/storage/damage";
 import { repeatDraw } from "@/data/stores/drawing";
 import { useNamesDraft, useNumbersDraft } from "@/data/stores/saved";
 import { useUrns } from "@/data/stores/urns";
-import { poolHasChanged, scopeOf } from "@/core/urn";
-import { DAMAGED } from "@/data/storage/damage";
 
 import { useShowResult } from "../drawing/useShowResult";
 import { confirmReplace } from "../names/confirmReplace";
@@ -40,7 +39,7 @@ export function useDrawAgain(draw: Draw): () => Promise<void> {
     const made = await repeatDraw(draw);
     if (made !== "poolChanged") return made ? showResult(made) : undefined;
     if (!(await fillForm(draw))) return;
-    navigation.navigate(FORM_OF_KIND[draw.kind]);
-    showNotice("That urn was reset or changed, so nothing was drawn. Here are its rules.");
+    const notice = "That urn was reset or changed, so nothing was drawn. Here are its rules.";
+    navigation.navigate(FORM_OF_KIND[draw.kind], { notice });
   };
 }

@@ -42,11 +42,14 @@ function CardBody({ draw }: { draw: Draw }): ReactElement {
     <>
       {content.rows.map(({ lead, text }, index) => (
         <View key={lead} style={layout.row}>
-          <CardText variant="heading" style={isTeams ? styles.team : styles.place}>
+          <CardText
+            variant={isTeams ? "heading" : "body"}
+            style={isTeams ? styles.team : styles.place}
+          >
             {lead}
           </CardText>
           <CardText
-            variant={!isTeams && index === 0 ? "heading" : "strong"}
+            variant={isTeams ? "strong" : index === 0 && text.length < 16 ? "title" : "heading"}
             numberOfLines={content.lines}
             style={[layout.fill, layout.usersText]}
           >

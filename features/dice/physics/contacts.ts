@@ -3,7 +3,7 @@ import type { Body } from "./Body";
 /** The tray's inside, centred on the origin. Its walls hold at any height. */
 export type Tray = { halfWidth: number; halfDepth: number };
 
-const FLOOR_BOUNCE = 0.5;
+const FLOOR_BOUNCE = 0.6;
 const WALL_BOUNCE = 0.7;
 const DICE_BOUNCE = 0.5;
 const FRICTION = 0.55;

@@ -6,7 +6,8 @@ import type { Tray } from "./contacts";
 import type { Solid } from "./solids";
 import { advance } from "./world";
 
-export const MOST_STEPS = 180;
+export const MOST_STEPS = 170;
+const MOST_ATTEMPTS = 6;
 
 /** x, y and z, then the quaternion. */
 export const POSE_SIZE = 7;
@@ -53,7 +54,7 @@ export function launch(
     body.z = halfDepth - (Math.floor(cells[index] / columns) + 0.5) * rowDepth;
     body.vx = between(-4, 4);
     body.vy = between(0, 2);
-    body.vz = between(-9, -5);
+    body.vz = between(-1.3, -0.5) * halfDepth;
     body.wx = between(-16, -6);
     body.wy = between(-6, 6);
     body.wz = between(-10, 10);
@@ -62,13 +63,13 @@ export function launch(
   });
 }
 
-export function simulateThrow(words: WordSource, solids: readonly Solid[], tray: Tray): Throw {
+/** Null if the dice jam, which a row from wall to wall does about once in a thousand full trays. */
+function tryThrow(words: WordSource, solids: readonly Solid[], tray: Tray): Throw | null {
   const bodies = launch(words, solids, tray);
   const poses = new Float32Array(MOST_STEPS * bodies.length * POSE_SIZE);
   let at = 0;
-  let steps = 0;
-  for (let isOver = false; !isOver && steps < MOST_STEPS; steps++) {
-    isOver = advance(bodies, tray, steps);
+  for (let step = 0; step < MOST_STEPS; step++) {
+    const isOver = advance(bodies, tray, step);
     for (const body of bodies) {
       poses[at++] = body.x;
       poses[at++] = body.y;
@@ -78,6 +79,22 @@ export function simulateThrow(words: WordSource, solids: readonly Solid[], tray:
       poses[at++] = body.qz;
       poses[at++] = body.qw;
     }
+    if (isOver)
+      return {
+        tray,
+        steps: step + 1,
+        poses,
+        restingFaces: bodies.map((body) => body.lowestFace().index),
+      };
   }
-  return { tray, steps, poses, restingFaces: bodies.map((body) => body.lowestFace().index) };
+  return null;
+}
+
+/** A throw that ends with every die flat, apart and in the tray. */
+export function simulateThrow(words: WordSource, solids: readonly Solid[], tray: Tray): Throw {
+  for (let attempt = 0; attempt < MOST_ATTEMPTS; attempt++) {
+    const thrown = tryThrow(words, solids, tray);
+    if (thrown) return thrown;
+  }
+  throw new Error("The dice did not come to rest");
 }

@@ -4,14 +4,14 @@ import { meetDie, meetFloor, meetWalls, type Tray } from "./contacts";
 export const STEPS_PER_SECOND = 60;
 
 const DT = 1 / STEPS_PER_SECOND;
-const GRAVITY = 26;
+const GRAVITY = 20;
 
 /** What each step on the felt leaves of a die's motion. */
 const ROLLING_DRAG = 0.992;
 /** From this step on the felt drags harder, and from the next every die that touches it settles. */
-const TIRING_STEP = 85;
+const TIRING_STEP = 95;
 const TIRED_DRAG = 0.95;
-const SETTLING_STEP = 115;
+const SETTLING_STEP = 125;
 
 /** A die settles once it has less motion than this, and leans less than about 10°. */
 const SETTLING_ENERGY = 0.5;

@@ -26,7 +26,7 @@ function bodyMaterial({ fill, fillShaded, accentMark }: Palette): Material {
       varying float vLight;
       void main() {
         vec3 facing = mat3(modelMatrix) * normal;
-        vLight = clamp(pow(max(facing.y, 0.0), 4.0) + 0.3 * (facing.z - facing.x), 0.0, 1.0);
+        vLight = clamp(pow(max(facing.y, 0.0), 8.0) + 0.2 * (facing.z - facing.x), 0.0, 1.0);
         vRim = rim;
         gl_Position = projectionMatrix * modelViewMatrix * vec4(position, 1.0);
       }`,

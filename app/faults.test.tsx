@@ -1,0 +1,54 @@
+import { launchApp, storedDraws } from "@/testing/launchApp";
+
+test("a failed read at launch shows an error and a retry, and writes nothing", async () => {
+  const { store } = globalThis.phone;
+  store.disk.set("raffle:settings", "kept");
+  const reading = jest.spyOn(store, "read").mockRejectedValue(new Error("Busy"));
+  const app = await launchApp();
+  expect([app.text("error"), store.disk.size]).toEqual([
+    expect.stringContaining("Could not read"),
+    1,
+  ]);
+  reading.mockRestore();
+  await app.tap("retry");
+  expect(app.has("numbers-draw")).toBe(true);
+});
+
+test("a draft that cannot be saved is reported and kept, until a save works", async () => {
+  const app = await launchApp();
+  globalThis.phone.store.sabotage = () => [];
+  await app.fill({ "numbers-max": 75 });
+  expect([app.text("error"), app.getByTestId("numbers-max").props.value]).toEqual([
+    expect.stringContaining("Could not save"),
+    "75",
+  ]);
+  globalThis.phone.store.sabotage = null;
+  await app.fill({ "numbers-max": 90 });
+  expect(app.has("error")).toBe(false);
+});
+
+test("a result that cannot be rendered shows a way back, and does not reopen for ever", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  const breakResult = () =>
+    jest.spyOn(require("@/features/result/resultRows"), "resultRows").mockImplementation(() => {
+      throw new Error("Broken");
+    });
+  let app = await launchApp(breakResult);
+  await app.tap("numbers-draw");
+  const failures = [];
+  for (let launch = 0; launch < 5; launch++) {
+    failures.push(app.has("retry"));
+    if (app.has("retry")) await app.tap("retry");
+    expect(app.has("numbers-draw")).toBe(true);
+    app = await launchApp(breakResult);
+  }
+  expect(failures).toEqual([true, true, true, true, false]);
+  expect(storedDraws()).toHaveLength(1);
+});
+
+test("every value is padded into a file of its own on iOS, and on iOS alone", async () => {
+  const app = await launchApp();
+  await app.draw("numbers-draw");
+  const isPadded = [...globalThis.phone.store.disk.values()].map((value) => value.length > 1024);
+  expect(new Set(isPadded)).toEqual(new Set([require("react-native").Platform.OS === "ios"]));
+});

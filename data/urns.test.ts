@@ -1,0 +1,179 @@
+import { sliceOf, toBlocks } from "@/core/blocks";
+import { launchData } from "@/testing/launchData";
+import { dice, names, numbered, numbers } from "@/testing/requests";
+
+import { commitDraw } from "./commitDraw";
+import { INITIAL_DRAFTS } from "./drafts";
+import { saveNamesAsList } from "./saveNamesAsList";
+
+const urn = true;
+
+test("an urn of A, B, C gives each once across relaunches, and then is all drawn", async () => {
+  const request = names([..."ABC"], { urn });
+  let app = await launchData();
+  const winners = [];
+  for (let call = 0; call < 3; call++, app = await app.relaunch())
+    winners.push(...(await app.values(request)));
+  expect(winners.sort()).toEqual([..."ABC"]);
+  await expect(app.draw(request)).rejects.toThrow("All drawn");
+});
+
+test("an urn of 15 refuses a second draw of 10", async () => {
+  const app = await launchData();
+  const request = numbers({ max: 15, count: 10, urn });
+  await app.draw(request);
+  await expect(app.draw(request)).rejects.toThrow("Only 5 numbers available");
+  expect(await app.history()).toHaveLength(1);
+});
+
+test.each([
+  ["deleting a draw", ({ draws }) => draws.remove("1")],
+  ["Clear all", ({ draws }) => draws.clear()],
+])("%s returns nothing to the urn", async (_, remove) => {
+  const app = await launchData();
+  const first = await app.values(numbers({ max: 5, count: 2, urn }));
+  await app.db.run(remove);
+  await app.db.sweep();
+  const second = await (await app.relaunch()).values(numbers({ max: 5, count: 3, urn }));
+  expect([...first, ...second].sort()).toEqual([1, 2, 3, 4, 5]);
+});
+
+test("a new count asks nothing, and gives a fourth person", async () => {
+  const app = await launchData();
+  const three = await app.values(names(numbered(10), { count: 3, urn }));
+  const fourth = await app.draw(names(numbered(10).reverse(), { count: 1, urn }));
+  expect(fourth).toMatchObject({ call: 2, poolSize: 7 });
+  expect(three).not.toContain(sliceOf(fourth.result)[0]);
+});
+
+test("class A's session continues after a draw from class B", async () => {
+  const app = await launchData();
+  const classA = names([..."AB"], { urn, listId: "a" });
+  const first = await app.values(classA);
+  expect(await app.draw(names([..."ABC"], { urn, listId: "b" }))).toMatchObject({
+    call: 1,
+    poolSize: 3,
+  });
+  expect([...first, ...(await app.values(classA))].sort()).toEqual([..."AB"]);
+});
+
+test("75 calls keep their order when the clock is set back midway", async () => {
+  jest.useFakeTimers({ now: Date.parse("2027-03-01T20:00:00Z") });
+  const app = await launchData();
+  for (let call = 1; call <= 75; call++) {
+    if (call === 40) jest.setSystemTime(Date.parse("2020-01-01T00:00:00Z"));
+    await app.draw(numbers({ max: 75, urn }));
+  }
+  jest.useRealTimers();
+  const history = await (await app.relaunch()).history();
+  expect(history.map(({ call }) => call)).toEqual(Array.from({ length: 75 }, (_, at) => at + 1));
+});
+
+test("draws with the urn off remove nothing, and leave its session as it was", async () => {
+  const app = await launchData();
+  await app.draw(numbers({ urn }));
+  expect(await app.draw(numbers({ count: 10 }))).toMatchObject({
+    poolSize: 10,
+    call: null,
+    sessionId: null,
+  });
+  expect(await app.draw(numbers({ urn }))).toMatchObject({ poolSize: 9, call: 2 });
+});
+
+describe("when the pool has changed", () => {
+  const grown = numbers({ max: 4, urn });
+  let app, first;
+  beforeEach(async () => {
+    app = await launchData();
+    first = await app.draw(numbers({ max: 3, count: 3, urn }));
+  });
+
+  test("nothing is drawn without an answer", async () => {
+    expect(await app.draw(grown)).toBe("poolChanged");
+    expect(await app.history()).toHaveLength(1);
+  });
+
+  test("Keep going leaves out what was drawn, and asks only once", async () => {
+    expect(await app.values(grown, { choice: "keepGoing" })).toEqual([4]);
+    await expect(app.draw(grown)).rejects.toThrow("All drawn");
+    expect(await app.repeatOf(first)).toBeNull();
+  });
+
+  test("a new session starts full", async () => {
+    expect(await app.draw(grown, { choice: "newSession" })).toMatchObject({ call: 1, poolSize: 4 });
+  });
+
+  test("a new session that is refused leaves the old one", async () => {
+    await expect(
+      app.draw(numbers({ max: 4, count: 5, urn }), { choice: "newSession" }),
+    ).rejects.toThrow("Only 4");
+    expect((await app.urn("numbers")).drawn).toHaveLength(3);
+  });
+});
+
+test("a draw from before a reset cannot be repeated, even once a like session has begun", async () => {
+  const app = await launchData();
+  const before = await app.draw(numbers({ urn }));
+  expect(await app.repeatOf(before)).toEqual(numbers({ urn }));
+  await app.db.run(({ urns }) => urns.reset("numbers"));
+  await app.draw(numbers({ urn }));
+  expect(await app.repeatOf(before)).toBeNull();
+});
+
+describe("saving names as a list", () => {
+  const people = [..."ABC"];
+  const save = (app, from, id) =>
+    app.db.run((repos) =>
+      saveNamesAsList(
+        repos,
+        { ...INITIAL_DRAFTS.names, listId: from },
+        { id, name: id, items: toBlocks(people), updatedAt: new Date().toISOString() },
+      ),
+    );
+
+  test("carries their session along, and Draw again follows it", async () => {
+    let app = await launchData();
+    const first = await app.draw(names(people, { urn }));
+    await save(app, null, "a");
+    app = await app.relaunch();
+    expect(await app.db.run(({ drafts }) => drafts.names.load())).toMatchObject({ listId: "a" });
+    expect(await app.urn("names")).toBeNull();
+    expect(await app.draw(await app.repeatOf(first))).toMatchObject({
+      call: 2,
+      poolSize: 2,
+      rules: { listId: "a" },
+    });
+  });
+
+  test("does not refill the list that they came from", async () => {
+    const app = await launchData();
+    await app.draw(names(people, { urn, listId: "a" }));
+    await save(app, "a", "b");
+    for (const listId of "ab")
+      expect(await app.draw(names(people, { urn, listId }))).toMatchObject({ poolSize: 2 });
+  });
+});
+
+test("if the random source throws, nothing is drawn or saved", async () => {
+  const app = await launchData();
+  const before = new Map(app.store.disk);
+  const broken = {
+    nextWord() {
+      throw new Error("No entropy");
+    },
+  };
+  for (const request of [numbers({ urn }), dice({ 6: 1 })]) {
+    await expect(app.db.run((repos) => commitDraw(repos, broken, request))).rejects.toThrow(
+      "No entropy",
+    );
+  }
+  expect(app.store.disk).toEqual(before);
+});
+
+test("a draw and its urn go to the store in one call", async () => {
+  const app = await launchData();
+  const calls = [];
+  app.store.sabotage = (keys) => void calls.push(keys);
+  await app.draw(numbers({ urn }));
+  expect(calls).toContainEqual(["raffle:draw:1", "raffle:urn:numbers", "raffle:history"]);
+});
