@@ -47,7 +47,11 @@ test("a reveal steps every 600 ms or on a tap, and is shown again after a kill",
   await app.tap("numbers-draw");
   const [saved] = storedDraws();
   const counts = [app.texts("result-value").length];
-  for (const step of [() => app.wait(590), () => app.wait(20), () => app.tap("result-stage")]) {
+  for (const step of [
+    () => app.wait(590),
+    () => app.wait(20),
+    () => app.fire("result-stage", "responderRelease"),
+  ]) {
     await step();
     counts.push(app.texts("result-value").length);
   }

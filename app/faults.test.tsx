@@ -1,3 +1,4 @@
+import format1 from "@/testing/fixtures/format-1.json";
 import { launchApp, storedDraws } from "@/testing/launchApp";
 
 test("a failed read at launch shows an error and a retry, and writes nothing", async () => {
@@ -51,4 +52,47 @@ test("every value is padded into a file of its own on iOS, and on iOS alone", as
   await app.draw("numbers-draw");
   const isPadded = [...globalThis.phone.store.disk.values()].map((value) => value.length > 1024);
   expect(new Set(isPadded)).toEqual(new Set([require("react-native").Platform.OS === "ios"]));
+});
+
+describe("with one record damaged", () => {
+  const { "raffle:journal": _journal, "raffle:draw:6": _cutShort, ...sound } = format1;
+  const DAMAGE = '{"cut":"sho';
+
+  test.each([...Object.keys(sound), "raffle:journal"])(
+    "%s is reported and kept, and the rest opens",
+    async (key) => {
+      const { disk } = globalThis.phone.store;
+      Object.entries({ ...sound, [key]: DAMAGE }).forEach((entry) => disk.set(...entry));
+      const app = await launchApp();
+      const reports = [];
+      const visit = async (...ids) => {
+        await app.tap(...ids);
+        reports.push(...app.texts("error"), ...app.texts("warning"));
+      };
+
+      await visit("tab-names", "names-load-list");
+      expect(app.texts("list-row").length + app.texts("warning").length).toBe(2);
+      await visit("tab-history");
+      const rows = app.texts("history-row");
+      expect(rows).toHaveLength(key.startsWith("raffle:draw:") ? 4 : 5);
+      for (const summary of ["102, 528", "Lee, Bo", "Ife", "3 people"]) {
+        if (!rows.some((row) => row.includes(summary))) continue;
+        await app.tapText(new RegExp(`^${summary}`));
+        await visit();
+        await app.tap("go-back");
+      }
+      await visit("tab-numbers");
+      await visit("tab-names");
+      if (app.has("names-clear")) await visit("names-clear", "confirm");
+      await app.tap("open-settings", "settings-theme-light", "tab-numbers");
+      await app.fill({ "numbers-count": 1 });
+      await app.draw("numbers-draw");
+      await app.wait(6000);
+
+      expect(reports.join()).toContain("damaged");
+      // A block's key says what belongs in it, so saving the same list again mends it.
+      const mended = key.startsWith("raffle:block:") ? [format1[key]] : [];
+      expect([DAMAGE, ...mended]).toContain(disk.get(key).trimEnd());
+    },
+  );
 });

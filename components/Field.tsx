@@ -17,6 +17,7 @@ import { AppText } from "./AppText";
 import { layout } from "./layout";
 import { Message } from "./Message";
 import { Section } from "./Section";
+import { useLongPaste } from "./useLongPaste";
 
 const KEYPADS = {
   text: "default",
@@ -60,7 +61,9 @@ export function Field({
   const { fontScale } = useWindowDimensions();
   const height = (lines ?? 1) * LINE_HEIGHT * fontScale + 2 * SPACE.md;
   const field = useRef<NativeInput>(null);
+  const line = useRef<View>(null);
   const errorAtMount = useRef(error);
+  useLongPaste(line, input.onChangeText);
 
   // Focus scrolls a field into view, so an error is never left off screen.
   useEffect(() => {
@@ -69,7 +72,7 @@ export function Field({
 
   return (
     <Section label={label} aside={aside} style={style}>
-      <View style={layout.row}>
+      <View ref={line} style={layout.row}>
         <TextInput
           ref={field}
           mode="outlined"

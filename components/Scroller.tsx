@@ -1,6 +1,7 @@
 import { useCallback, useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, VirtualizedList } from "react-native";
 
+import { useReducedMotion } from "@/platform/reducedMotion";
 import { SPACE } from "@/theme/tokens";
 
 import { layout } from "./layout";
@@ -34,7 +35,11 @@ export function Scroller({
   const viewport = useRef<View>(null);
   const list = useRef<VirtualizedList<number>>(null);
   const scrolled = useRef(0);
-  const scrollTo = useCallback((offset: number) => list.current?.scrollToOffset({ offset }), []);
+  const scrollTo = useCallback(
+    (offset: number) =>
+      list.current?.scrollToOffset({ offset, animated: !useReducedMotion.getState() }),
+    [],
+  );
   useKeepInputVisible(
     viewport,
     useCallback((points) => scrollTo(scrolled.current + points), [scrollTo]),

@@ -4,7 +4,7 @@ import { CONTENT_WIDTH, RADIUS, SPACE } from "@/theme/tokens";
 import { makeStyles } from "@/theme/usePalette";
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
   stack: { gap: SPACE.md },
   tightStack: { gap: SPACE.xs },

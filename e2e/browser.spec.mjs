@@ -118,6 +118,26 @@ test("the system theme is followed live, and a saved theme is there before the a
   await expect(page.locator("html")).toHaveCSS("color-scheme", "dark");
 });
 
+test("a long paste from the clipboard joins what was typed", async ({ app, page, context }) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await page.evaluate((text) => navigator.clipboard.writeText(text), numbered(25_000).join("\n"));
+  await app.tap("tab-names");
+  await app.fill({ "names-text": "Ana, " });
+  await page.keyboard.press("ControlOrMeta+V");
+  await expect(app.get("warning")).toContainText("25,001");
+  await expect(page.getByText("Already in: Ana, Person 1, Person 2 +19,997 more")).toBeVisible();
+});
+
+test("a tap on the result reveals the next value", async ({ app, page }) => {
+  await app.fill({ "numbers-count": 5 });
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await app.tap("numbers-draw");
+  await expect(app.get("result-value")).toHaveCount(1);
+  await app.tap("result-stage");
+  await expect(app.get("result-value")).toHaveCount(2);
+});
+
 test("results are announced", async ({ app, page }) => {
   const [value] = await app.draw("numbers-draw");
   await expect(page.getByRole("log")).toHaveText(value);

@@ -18,9 +18,10 @@ test("Android asks only for what is used, and removes what libraries would add",
       .filter((each) => (each["tools:node"] === "remove") === isRemoved)
       .map((each) => each["android:name"].split(".").at(-1))
       .sort();
-  expect(named(false)).toEqual(["INTERNET", "MODIFY_AUDIO_SETTINGS", "VIBRATE"]);
+  expect(named(false)).toEqual(["MODIFY_AUDIO_SETTINGS", "VIBRATE"]);
   expect(named(true)).toEqual([
     "ACTIVITY_RECOGNITION",
+    "INTERNET",
     "READ_EXTERNAL_STORAGE",
     "RECORD_AUDIO",
     "SYSTEM_ALERT_WINDOW",

@@ -22,7 +22,7 @@ test("the linter refuses weak randomness, colour literals and imports from above
     "export const mixed = `rgba(0, 0, 0, ${chance})`;",
     'export const named = { backgroundColor: "tomato" };',
   ].join("\n");
-  const found = complaints("features/example.ts", source);
+  const found = complaints("features/dice/shake.ts", source);
   for (const expected of [
     /^1: getRandomBytes/m,
     /^2: .*down the layers/m,
@@ -36,5 +36,5 @@ test("the linter refuses weak randomness, colour literals and imports from above
 });
 
 test("the linter keeps React out of core", () => {
-  expect(complaints("core/example.ts", 'export { useState } from "react";')).toMatch(/restricted/);
+  expect(complaints("core/limits.ts", 'export { useState } from "react";')).toMatch(/restricted/);
 });

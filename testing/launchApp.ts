@@ -20,7 +20,10 @@ export async function launchApp(prepare) {
   delete globalThis.__THREE__;
   prepare?.();
 
+  // Loading the testing library sets the fake clock back to the real time.
+  const now = Date.now();
   const { act, fireEvent, render } = require("@testing-library/react-native/pure");
+  jest.setSystemTime(now);
   globalThis.IS_REACT_ACT_ENVIRONMENT = true;
   const { App } = require("@/app/App");
   const view = render(require("react").createElement(App));
@@ -48,7 +51,10 @@ export async function launchApp(prepare) {
       for (const [id, text] of Object.entries(fields)) await fire(id, "changeText", String(text));
     },
     tapText: (text) => act(async () => void fireEvent.press(view.getByText(text))),
-    toggle: (id) => fire(id, "valueChange", !view.getByTestId(id).props.value),
+    toggle(id) {
+      const { on, value } = view.getByTestId(id).props;
+      return fire(id, "valueChange", !(on ?? value));
+    },
     /** Taps a button that draws, and gives the values after waiting out any reveal of a few. */
     async draw(...ids) {
       await running.tap(...ids);

@@ -15,7 +15,7 @@ const TARGETS = [
   { foreground: "accentText", backgrounds: SURFACES, minimum: TEXT },
   // Any colour at all reaches the minimum. The app's own accents are held to more.
   { foreground: "onFill", backgrounds: ["fill"], minimum: TEXT, onOwnAccents: 7 },
-  // `fillShaded` ends the share card's gradient and colours the dice faces that are out of the light.
+  // The share card's gradient and the dice's faces run between `fill` and `fillShaded`.
   { foreground: "onFill", backgrounds: ["fillPressed", "fillShaded"], minimum: TEXT },
   { foreground: "snackbarText", backgrounds: ["snackbar"], minimum: TEXT },
   { foreground: "snackbarAction", backgrounds: ["snackbar"], minimum: TEXT },

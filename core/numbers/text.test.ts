@@ -36,6 +36,7 @@ test("20,000 exclusions are the most", () => {
   const upTo = (length) => Array.from({ length }, (_, at) => at).join(" ");
   expect(readExclusions(upTo(20_000))).toHaveLength(20_000);
   expect(() => readExclusions(upTo(20_001))).toThrow("at most 20,000");
+  expect(() => readExclusions("1 ".repeat(5e6))).toThrow("at most 20,000");
 });
 
 test("padding goes after the sign and never cuts", () => {

@@ -4,6 +4,9 @@ import { Refusal } from "../refusal";
 import { shortened } from "../wording";
 import { TOO_MANY_EXCLUSIONS } from "./config";
 
+/** Longer text than this is refused unread. */
+const LONGEST_EXCLUSIONS = 20 * MAX_EXCLUSIONS;
+
 const PLAIN = /^[+-]?\d+$/;
 const IN_GROUPS_OF_THREE = /^[+-]?[1-9]\d{0,2}([,.\s])\d{3}(\1\d{3})*$/;
 
@@ -32,6 +35,7 @@ export function readWholeNumber(typed: string, field: string): number {
 
 /** Reads the different numbers in a typed list, less those that no range can hold. */
 export function readExclusions(typed: string): Blocks<number> {
+  if (typed.length > LONGEST_EXCLUSIONS) throw new Refusal(TOO_MANY_EXCLUSIONS, "excluded");
   const numbers = new Set<number>();
   for (const token of toAscii(typed).split(/[\s,;，、；]+/)) {
     if (token === "") continue;

@@ -2,12 +2,15 @@ import * as v from "valibot";
 
 import { fromBlocks, type Block, type Blocks } from "@/core/blocks";
 import { digestOf, toHex } from "@/core/digest";
+import { memoize } from "@/core/memoize";
 import type { Entry, KeyValueStore } from "@/platform/storage";
 
 import { DAMAGED, parseJson } from "./damage";
 
-const PREFIX = "block:";
-const REFERENCE = /block:[0-9a-f]{16}/g;
+/** A block holds items. An index holds the keys of a long list's blocks, so a record names just one. */
+type Kind = "block" | "index";
+
+const REFERENCE = /(block|index):[0-9a-f]{16}/g;
 
 /**
  * Lists under these fields belong to one record, so their last block stays inside it. A short
@@ -15,24 +18,28 @@ const REFERENCE = /block:[0-9a-f]{16}/g;
  */
 const PRIVATE_FIELDS = new Set(["result", "drawn"]);
 
-/** A list as a record holds it: each block is named by its key, or spelt out. */
+/** A list as a record holds it: each part is a key, or a block spelt out. */
 const packedSchema = v.object({ blocks: v.array(v.union([v.string(), v.array(v.unknown())])) });
 
 function isList(value: unknown): value is { blocks: unknown } {
   return typeof value === "object" && value !== null && "blocks" in value;
 }
 
-export function isBlockKey(key: string): boolean {
-  return key.startsWith(PREFIX);
+export function isIndexKey(key: string): boolean {
+  return key.startsWith("index:");
 }
 
-/** The blocks that a record's text names. It needs no parsing, so it serves damaged records too. */
+export function isContentKey(key: string): boolean {
+  return key.startsWith("block:") || isIndexKey(key);
+}
+
+/** The blocks and indexes that a text names. It needs no parsing, so it serves damaged text too. */
 export function referencesIn(text: string | null): string[] {
   return text?.match(REFERENCE) ?? [];
 }
 
-function keyFor(text: string): string {
-  return PREFIX + toHex(digestOf(text));
+function keyFor(kind: Kind, text: string): string {
+  return `${kind}:${toHex(digestOf(text))}`;
 }
 
 export type BlockStore = {
@@ -47,14 +54,17 @@ export type BlockStore = {
 export function createBlockStore(disk: KeyValueStore): BlockStore {
   const keyOfBlock = new WeakMap<Block<unknown>, string>();
   const onDisk = new Map<string, WeakRef<Block<unknown>>>();
+  const indexOf = memoize((blocks: readonly Block<unknown>[]) =>
+    blocks.map((block) => keyOfBlock.get(block)),
+  );
 
   async function pack(record: unknown): Promise<string> {
     const fresh = new Map<string, { block: Block<unknown>; text: string }>();
-    const refer = (block: Block<unknown>): string => {
+    const refer = (block: Block<unknown>, kind: Kind): string => {
       let key = keyOfBlock.get(block);
       if (key && onDisk.has(key)) return key;
       const text = JSON.stringify(block);
-      keyOfBlock.set(block, (key ??= keyFor(text)));
+      keyOfBlock.set(block, (key ??= keyFor(kind, text)));
       if (!onDisk.has(key)) fresh.set(key, { block, text });
       return key;
     };
@@ -62,19 +72,22 @@ export function createBlockStore(disk: KeyValueStore): BlockStore {
       if (!isList(value)) return value;
       const { blocks } = value as Blocks<unknown>;
       const inside = PRIVATE_FIELDS.has(field) ? blocks.length - 1 : -1;
-      return { blocks: blocks.map((block, at) => (at === inside ? block : refer(block))) };
+      const parts = blocks.map((block, at) => (at === inside ? block : refer(block, "block")));
+      return { blocks: inside < 0 && parts.length > 1 ? [refer(indexOf(blocks), "index")] : parts };
     });
     await disk.write(Array.from(fresh, ([key, each]): Entry => [key, each.text]));
     for (const [key, { block }] of fresh) onDisk.set(key, new WeakRef(block));
     return text;
   }
 
+  /** The content of each key, or undefined where it is missing or does not match its key. */
   async function load(keys: readonly string[]): Promise<Map<string, Block<unknown> | undefined>> {
     const blocks = new Map(keys.map((key) => [key, onDisk.get(key)?.deref()]));
     const unread = Array.from(blocks.keys()).filter((key) => !blocks.get(key));
     (await disk.read(unread)).forEach((text, at) => {
       const key = unread[at];
-      if (text === null || keyFor(text) !== key) return void onDisk.delete(key);
+      if (text === null || keyFor(isIndexKey(key) ? "index" : "block", text) !== key)
+        return void onDisk.delete(key);
       const block: Block<unknown> = JSON.parse(text);
       blocks.set(key, block);
       keyOfBlock.set(block, key);
@@ -84,12 +97,15 @@ export function createBlockStore(disk: KeyValueStore): BlockStore {
   }
 
   async function unpack(text: string): Promise<unknown> {
-    const blocks = await load(referencesIn(text));
+    const named = referencesIn(text);
+    const indexes = await load(named.filter(isIndexKey));
+    const expand = (key: string): string[] => (indexes.get(key) as string[] | undefined) ?? [key];
+    const blocks = await load(named.flatMap(expand));
     return parseJson(text, (_field, value: unknown) => {
       if (!isList(value)) return value;
       if (!v.is(packedSchema, value)) return DAMAGED;
-      const found = value.blocks.map((part) =>
-        typeof part === "string" ? blocks.get(part) : part,
+      const found = value.blocks.flatMap((part) =>
+        typeof part === "string" ? expand(part).map((key) => blocks.get(key)) : [part],
       );
       return found.every((block) => block !== undefined) ? fromBlocks(found) : DAMAGED;
     });

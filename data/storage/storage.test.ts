@@ -25,7 +25,7 @@ describe("size", () => {
       const request = names(people, { urn: true, listId: "a" });
       for (let draw = 0; draw < 50; draw++) await app.draw(request);
     }
-    expect(app.store.size()).toBeLessThan(2 * listSize);
+    expect(app.store.size()).toBeLessThan(1.25 * listSize);
   });
 
   test("the longest list, drawn whole from an urn, makes no value that Android cannot read", async () => {
@@ -79,7 +79,7 @@ describe("the sweep", () => {
 
   test("spares a block that a draw takes up while it runs, and a swept one is written again", async () => {
     const app = await launchData();
-    const request = names(["Ana", "Bo"]);
+    const request = names(numbered(600));
     for (const isDuring of [true, false]) {
       await app.draw(request);
       await app.db.run(({ draws }) => draws.clear());
@@ -89,6 +89,19 @@ describe("the sweep", () => {
       await sweeping;
       expect(await (await app.relaunch()).history()).toEqual([draw]);
     }
+  });
+
+  test("follows a long list's index, and frees only the block that an edit replaced", async () => {
+    const app = await launchData();
+    const edited = [...numbered(599), "Late"];
+    for (const people of [numbered(600), edited])
+      await app.db.run(({ lists }) => lists.save(listOf("a", people)));
+    expect(blockKeys(app)).toHaveLength(4);
+    await app.db.sweep();
+    expect(blockKeys(app)).toHaveLength(3);
+    expect(
+      sliceOf((await (await app.relaunch()).db.run(({ lists }) => lists.load("a"))).items),
+    ).toEqual(edited);
   });
 
   test("spares the blocks of a damaged record", async () => {

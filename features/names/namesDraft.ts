@@ -16,9 +16,10 @@ export function namesRequest(draft: Draft): PoolRequest {
   };
 }
 
-/** The pool that the draft describes, whatever its count says, or null if its text cannot be read. */
+/** The pool that the draft describes, whatever its count says, or null if it has no names or a fault. */
 export function namesPool(draft: Draft): PoolRequest | null {
-  return viewOf(draft).error ? null : namesRequest({ ...draft, count: "1" });
+  const { error, names } = viewOf(draft);
+  return error || names.length === 0 ? null : namesRequest({ ...draft, count: "1" });
 }
 
 export function namesDraftOf({ count, ...rules }: NameConfig): Draft {

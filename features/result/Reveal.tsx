@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { Pressable } from "react-native";
+import { View } from "react-native";
 
 import { ActionButton } from "@/components/ActionButton";
 import { Footer } from "@/components/Footer";
@@ -27,18 +27,17 @@ export function Reveal({ draw }: { draw: Draw }): ReactElement {
   const reveal = useReveal(draw, rows);
   return (
     <>
-      {/* A tap anywhere hurries the reveal. The Next button does the same for other ways of input. */}
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={reveal.isDone ? undefined : reveal.showNext}
+      {/* A tap anywhere hurries the reveal. Then it lets go: iOS cannot scroll inside a responder. */}
+      <View
+        onStartShouldSetResponder={() => !reveal.isDone}
+        onResponderRelease={reveal.showNext}
         style={layout.fill}
         testID="result-stage"
       >
         <Scroller rowCount={reveal.shown} renderRow={rows.render} followsEnd={reveal.isStepping}>
           <DrawTitle draw={draw} caption={captionOf(draw)} />
         </Scroller>
-      </Pressable>
+      </View>
       {reveal.isDone ? (
         <ResultActions draw={draw} />
       ) : (

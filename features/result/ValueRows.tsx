@@ -7,7 +7,7 @@ import { layout, useSurfaces } from "@/components/layout";
 import { grouped } from "@/core/wording";
 import { CONTENT_WIDTH, RADIUS, SPACE } from "@/theme/tokens";
 
-import { heroSize } from "./heroSize";
+import { heroSize } from "./textFit";
 
 const CARD_INSET = 2 * (SPACE.gutter + SPACE.lg);
 

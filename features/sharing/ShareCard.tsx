@@ -7,11 +7,11 @@ import { layout } from "@/components/layout";
 import { formatMomentWithZone } from "@/core/dates";
 import { rulesOf } from "@/core/describe";
 import type { Draw } from "@/core/draw";
-import { shortened } from "@/core/wording";
+import { flatten } from "@/theme/contrast";
 import { SPACE } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 
-import { heroSize } from "../result/heroSize";
+import { fitted, heroSize, widthOf } from "../result/textFit";
 import { cardContent } from "./cardContent";
 
 /** 4:5, which chats show whole and stories centre. */
@@ -37,7 +37,7 @@ function CardBody({ draw }: { draw: Draw }): ReactElement {
       </>
     );
   }
-  const isTeams = content.lines > 1;
+  const isTeams = draw.kind === "team";
   return (
     <>
       {content.rows.map(({ lead, text }, index) => (
@@ -49,8 +49,8 @@ function CardBody({ draw }: { draw: Draw }): ReactElement {
             {lead}
           </CardText>
           <CardText
-            variant={isTeams ? "strong" : index === 0 && text.length < 16 ? "title" : "heading"}
-            numberOfLines={content.lines}
+            variant={isTeams ? "strong" : index === 0 && widthOf(text) < 9.5 ? "title" : "heading"}
+
             style={[layout.fill, layout.usersText]}
           >
             {text}
@@ -66,15 +66,18 @@ export function ShareCard({ draw }: { draw: Draw }): ReactElement {
   const { fill, fillShaded } = usePalette();
   const rules = rulesOf(draw, 3).map(({ label, value }) => `${label}: ${value}`);
   return (
-    <LinearGradient colors={[fill, fillShaded]} style={styles.card} testID="share-card">
+    <LinearGradient
+      colors={[fill, flatten(fillShaded, 0.5, fill)]}
+      style={styles.card}
+      testID="share-card"
+    >
       <View>
         <CardText variant="caps">Raffle Draw</CardText>
         <CardText
-          variant={draw.title.length > 18 ? "heading" : "title"}
-          numberOfLines={2}
+          variant={widthOf(draw.title) > 10.5 ? "heading" : "title"}
           style={layout.usersText}
         >
-          {shortened(draw.title, 56)}
+          {fitted(draw.title, 29)}
         </CardText>
       </View>
       <View style={styles.body}>

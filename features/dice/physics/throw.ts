@@ -54,7 +54,7 @@ export function launch(
     body.z = halfDepth - (Math.floor(cells[index] / columns) + 0.5) * rowDepth;
     body.vx = between(-4, 4);
     body.vy = between(0, 2);
-    body.vz = between(-1.3, -0.5) * halfDepth;
+    body.vz = between(-1.1, -0.3) * halfDepth;
     body.wx = between(-16, -6);
     body.wy = between(-6, 6);
     body.wz = between(-10, 10);

@@ -1,0 +1,96 @@
+// Each released format has a fixture, which is never edited. Every later release must open it whole.
+import { sliceOf } from "@/core/blocks";
+import { rulesOf, teamsOf, totalOf, valuesOf } from "@/core/describe";
+import format1 from "@/testing/fixtures/format-1.json";
+import { launchData } from "@/testing/launchData";
+import { numbered } from "@/testing/requests";
+
+const CLASS = ["Ana Ruiz", "Zoë Park", "李明", "Lee, Bo"];
+
+describe("format 1, with a sixth draw that was cut short", () => {
+  let app;
+  beforeEach(async () => {
+    app = await launchData(new Map(Object.entries(format1)));
+    await app.db.sweep();
+  });
+  afterEach(() => expect(app.damaged).toEqual([]));
+
+  test("its draws", async () => {
+    const [bingo, pupils, tickets, split, roll, ...others] = await app.history();
+    expect(others).toEqual([]);
+    expect(bingo).toMatchObject({
+      title: "Bingo",
+      createdAt: expect.stringMatching(/^2027-01-06T/),
+      revealed: true,
+    });
+    expect(rulesOf(bingo).map(({ value }) => value)).toEqual([
+      "1 to 900",
+      "Multiples of 3",
+      "9",
+      "3 digits",
+      "260 of 299 in the pool",
+      "Call 1",
+    ]);
+    expect([valuesOf(bingo, 0, 2), valuesOf(bingo, 259)]).toEqual([["102", "528"], ["621"]]);
+    expect([valuesOf(pupils), sliceOf(pupils.rules.entries)]).toEqual([["Lee, Bo", "李明"], CLASS]);
+    expect(valuesOf(tickets)).toEqual(["Ife"]);
+    expect(teamsOf(split)).toEqual([["Sam", "Jo"], ["Sam"]]);
+    expect(totalOf(roll)).toBe(16);
+  });
+
+  test("its urns go on where they were, with no question", async () => {
+    const next = [];
+    for (const draw of (await app.history()).slice(0, 3)) {
+      const request = await app.repeatOf(draw);
+      next.push(await app.draw({ ...request, rules: { ...request.rules, count: 1 } }));
+    }
+    expect(next.map(({ id, call, poolSize }) => [id, call, poolSize])).toEqual([
+      ["6", 2, 39],
+      ["7", 2, 2],
+      ["8", 2, 2],
+    ]);
+  });
+
+  test("its lists", async () => {
+    const { lists } = await app.db.run((repos) => repos.lists.loadAll());
+    expect(lists.map(({ name, items }) => [name, sliceOf(items)])).toEqual([
+      ["Class 4B", CLASS],
+      ["Tickets", numbered(257, "T")],
+    ]);
+  });
+
+  test("its settings, unlock and drafts", async () => {
+    const loaded = await app.db.run(({ settings, unlock, drafts }) =>
+      Promise.all([settings, unlock, ...Object.values(drafts)].map((repo) => repo.load())),
+    );
+    expect(loaded).toMatchObject([
+      {
+        theme: "dark",
+        accent: "teal",
+        revealMode: "all",
+        vibration: false,
+        sound: false,
+        shakeToRoll: false,
+      },
+      { expiresAt: expect.stringMatching(/^2027-01-07T/), grantedOffline: true },
+      {
+        max: "900",
+        count: "2.5",
+        filter: "multiple",
+        excluded: "9",
+        urn: true,
+        revealMode: "oneByOne",
+      },
+      { entries: { blocks: [CLASS] }, single: "Cy", listId: "00000000000000a1" },
+      { text: "Sam, Sam, Jo", mode: "size" },
+      {
+        dice: [
+          { sides: 6, qty: 2 },
+          { sides: 100, qty: 1 },
+        ],
+        modifier: -3,
+      },
+      { name: "Half typed", text: "Di", isOpen: true },
+    ]);
+  });
+});

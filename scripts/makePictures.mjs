@@ -1,0 +1,88 @@
+// Photographs the exported web app for the README and docs/contrast.md.
+import { chromium } from "@playwright/test";
+
+import { driver } from "../e2e/support/app.mjs";
+import { launchOptions } from "./browser.mjs";
+import { loadSource } from "./loadSource.mjs";
+import { serveDist } from "./serve.mjs";
+
+const { ACCENT_KEYS } = loadSource("theme/accents.ts");
+const PHONE = { width: 360, height: 640 };
+
+const server = await serveDist();
+const browser = await chromium.launch(launchOptions());
+
+async function photograph(colorScheme, accent, steps) {
+  const page = await browser.newPage({
+    baseURL: server.url,
+    viewport: PHONE,
+    colorScheme,
+    locale: "en-GB",
+    reducedMotion: "reduce",
+  });
+  const app = driver(page);
+  await app.open();
+  await app.setting(`accent-${accent}`, "reveal-all");
+  await steps(app);
+  await page.waitForTimeout(500);
+  return page.screenshot().finally(() => page.close());
+}
+
+async function compose(path, columns, scale, pictures) {
+  const page = await browser.newPage({ deviceScaleFactor: scale });
+  const images = pictures.map(
+    (png) =>
+      `<img style="border-radius:18px" src="data:image/png;base64,${png.toString("base64")}">`,
+  );
+  await page.setContent(
+    `<body style="display:grid;grid-template-columns:repeat(${columns},auto);gap:12px;padding:12px;width:max-content;background:#808080">${images.join("")}`,
+  );
+  await page.locator("body").screenshot({ path });
+}
+
+async function bingo(app) {
+  await app.fill({ "numbers-max": 90 });
+  await app.tap("numbers-urn");
+  await app.draw("numbers-draw");
+}
+
+async function teams(app) {
+  await app.tap("tab-teams");
+  await app.fill({ "teams-text": "Red fox, Otter, Heron, Badger, Hare, Wren, Stoat, Owl" });
+  await app.draw("teams-draw");
+}
+
+const roll = (app) =>
+  app.tap(
+    "tab-dice",
+    "dice-pick",
+    "dice-add-6",
+    "dice-add-6",
+    "dice-add-20",
+    "dice-pick-done",
+    "dice-modifier-up",
+    "dice-roll",
+  );
+
+await compose("docs/screens.png", 4, 1, [
+  await photograph("dark", "yellow", (app) => bingo(app).then(() => app.tap("go-back"))),
+  await photograph("dark", "yellow", bingo),
+  await photograph("light", "blue", teams),
+  await photograph("dark", "teal", roll),
+]);
+
+const accents = [];
+for (const mode of ["dark", "light"]) {
+  for (const accent of ACCENT_KEYS)
+    accents.push(
+      await photograph(mode, accent, (app) =>
+        app
+          .tap("tab-names", "names-urn")
+          .then(() => app.fill({ "names-text": "Otter, Heron, Badger" })),
+      ),
+    );
+}
+await compose("docs/accents.png", 9, 0.6, accents);
+
+await browser.close();
+server.close();
