@@ -67,7 +67,12 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: TESTS, languageOptions: { globals: globals.jest } },
+  {
+    files: TESTS,
+    languageOptions: { globals: globals.jest },
+    // A relaunch loads modules afresh, which only `require` can do.
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
   {
     files: ["*.js", "plugins/**", "scripts/**", "bench/**", "e2e/**"],
     languageOptions: { globals: globals.node },

@@ -1,29 +1,17 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { useEffect, useState, type ReactElement } from "react";
-import { Keyboard, Platform, View } from "react-native";
+import type { ReactElement } from "react";
+import { Platform, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { useSurfaces } from "@/components/layout";
 import { Tappable } from "@/components/Tappable";
+import { useIsKeyboardOpen } from "@/components/useIsKeyboardOpen";
 import { TAB_ICONS, type Tab } from "@/features/navigation/tabs";
 import { CONTENT_WIDTH, RADIUS, SPACE } from "@/theme/tokens";
 import { makeStyles } from "@/theme/usePalette";
 
 const TABS = Object.keys(TAB_ICONS) as Tab[];
-
-function useIsKeyboardOpen(): boolean {
-  const [isOpen, setOpen] = useState(false);
-  useEffect(() => {
-    const moment = Platform.OS === "ios" ? "Will" : "Did";
-    const subscriptions = [
-      Keyboard.addListener(`keyboard${moment}Show`, () => setOpen(true)),
-      Keyboard.addListener(`keyboard${moment}Hide`, () => setOpen(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return isOpen;
-}
 
 /** The five tabs, and none of the other routes. It gives its room to the keyboard. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {

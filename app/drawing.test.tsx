@@ -136,6 +136,23 @@ test("an urn of names survives a restart, takes a late ticket, and is reset only
   expect([app.has("names-draw"), app.has("notice"), storedDraws().length]).toEqual([true, true, 3]);
 });
 
+test("the keyboard takes the room of the tabs and the urn, and leaves Draw", async () => {
+  const app = await launchApp();
+  await app.toggle("numbers-urn");
+  const { DeviceEventEmitter, Platform } = require("react-native");
+  const keyboard = (change) =>
+    app.act(async () =>
+      DeviceEventEmitter.emit(`keyboard${Platform.OS === "ios" ? "Will" : "Did"}${change}`, {
+        endCoordinates: { screenY: 340, height: 300 },
+      }),
+    );
+  const shown = () => ["numbers-draw", "tab-names", "urn-remaining"].map(app.has);
+  await keyboard("Show");
+  expect(shown()).toEqual([true, false, false]);
+  await keyboard("Hide");
+  expect(shown()).toEqual([true, true, true]);
+});
+
 test("merging hides repeats without losing them, and chips move and go", async () => {
   const app = await launchApp();
   await app.tap("tab-names");

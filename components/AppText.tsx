@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Text, type TextProps } from "react-native";
+import { Text, useWindowDimensions, type TextProps } from "react-native";
 
 import { TYPE } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
@@ -9,6 +9,13 @@ export type Tone = "text" | "secondaryText" | "accentText" | "error" | "onFill";
 
 type Props = TextProps & { variant?: keyof typeof TYPE; tone?: Tone };
 
+/** Text follows the system's size up to the 200% that WCAG asks for. */
+export const MOST_FONT_SCALE = 2;
+
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MOST_FONT_SCALE);
+}
+
 /** Type that is large already grows less with the system's text size. */
 const MOST_GROWTH: Partial<Record<keyof typeof TYPE, number>> = { hero: 1.1, title: 1.4, tab: 1.2 };
 
@@ -16,7 +23,7 @@ export function AppText({ variant = "body", tone = "text", style, ...rest }: Pro
   const color = usePalette()[tone];
   return (
     <Text
-      maxFontSizeMultiplier={MOST_GROWTH[variant]}
+      maxFontSizeMultiplier={MOST_GROWTH[variant] ?? MOST_FONT_SCALE}
       style={[TYPE[variant], { color }, style]}
       {...rest}
     />

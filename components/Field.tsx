@@ -2,7 +2,6 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import {
   Platform,
   StyleSheet,
-  useWindowDimensions,
   View,
   type TextInput as NativeInput,
   type StyleProp,
@@ -13,7 +12,7 @@ import { TextInput, type TextInputProps } from "react-native-paper";
 import { RADIUS, SPACE, TYPE } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 
-import { AppText } from "./AppText";
+import { AppText, MOST_FONT_SCALE, useFontScale } from "./AppText";
 import { layout } from "./layout";
 import { Message } from "./Message";
 import { Section } from "./Section";
@@ -58,7 +57,7 @@ export function Field({
   ...input
 }: Props): ReactElement {
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const height = (lines ?? 1) * LINE_HEIGHT * fontScale + 2 * SPACE.md;
   const field = useRef<NativeInput>(null);
   const line = useRef<View>(null);
@@ -80,6 +79,7 @@ export function Field({
           aria-invalid={Boolean(error)}
           error={Boolean(error)}
           keyboardType={KEYPADS[keypad]}
+          maxFontSizeMultiplier={MOST_FONT_SCALE}
           autoCorrect={false}
           autoComplete="off"
           dense

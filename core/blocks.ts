@@ -10,7 +10,7 @@ export type Block<T> = readonly T[];
  */
 export type Blocks<T> = { readonly blocks: readonly Block<T>[]; readonly length: number };
 
-export const BLOCK_SIZE = 256;
+const BLOCK_SIZE = 256;
 
 export const NO_BLOCKS: Blocks<never> = { blocks: [], length: 0 };
 

@@ -72,7 +72,7 @@ export function summaryOf(outcome: Outcome): string {
   }
 }
 
-export type Rule = { label: string; value: string };
+type Rule = { label: string; value: string };
 
 function numberRules(rules: NumberConfig, mostListed: number): Rule[] {
   const { min, max, filter, multipleOf, padWidth } = rules;

@@ -1,5 +1,5 @@
 /** 64 bits that tell contents apart. Not cryptographic, and part of the stored format. */
-export type Digest = readonly [number, number];
+type Digest = readonly [number, number];
 
 const { imul } = Math;
 

@@ -34,7 +34,7 @@ export function countLeft<T>(pool: Pool<T>, drawn: Blocks<T>): number {
   return countSlots(slotsLeft(pool, drawn));
 }
 
-export type Taken<T> = { values: T[]; poolSize: number; drawn: Blocks<T> | null };
+type Taken<T> = { values: T[]; poolSize: number; drawn: Blocks<T> | null };
 
 /** Draws `count` values. In an urn, `drawn` is what has left it; otherwise it is null. */
 export function take<T>(

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { sliceOf } from "@/core/blocks";
 import { launchData } from "@/testing/launchData";

@@ -24,7 +24,7 @@ export type Repos = {
   drafts: { [K in keyof Drafts]: SingleRepo<Drafts[K]> };
 };
 
-export type Database = {
+type Database = {
   /** Checks the format and undoes any write that was cut short. Call it before anything else. */
   open: () => Promise<void>;
   /** The only way to the repositories: one task at a time, so none sees another's half-made change. */

@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 import { REVEAL_MODES } from "@/core/draw";
 
-export const THEME_CHOICES = ["light", "dark", "system"] as const;
+const THEME_CHOICES = ["light", "dark", "system"] as const;
 
 export const settingsSchema = v.object({
   theme: v.picklist(THEME_CHOICES),

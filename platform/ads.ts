@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 
-export type RewardedAd = {
+type RewardedAd = {
   /** Rejects if no ad can be had. */
   load: () => Promise<void>;
   show: () => Promise<"completed" | "dismissed" | "failed">;
 };
 
-export type BannerAd = { render: () => ReactNode };
+type BannerAd = { render: () => ReactNode };
 
 // No ad provider has been chosen. These local versions ship, and a provider would replace them.
 

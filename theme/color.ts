@@ -1,5 +1,5 @@
 /** Red, green and blue, each from 0 to 255. */
-export type Rgb = readonly [number, number, number];
+type Rgb = readonly [number, number, number];
 
 export function toRgb(color: string): Rgb {
   if (!/^#[0-9a-f]{6}$/i.test(color)) throw new Error(`Not a #RRGGBB colour: ${color}`);

@@ -1,5 +1,5 @@
 import { blend, formatHex, wcagContrast, wcagLuminance } from "culori";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import {
   contrastRatio,

@@ -1,7 +1,7 @@
 import { fromRgb, toRgb } from "./color";
 
 export const BLACK = "#000000";
-export const WHITE = "#FFFFFF";
+const WHITE = "#FFFFFF";
 
 /** The linear light of each 8-bit sRGB level. */
 const LINEAR = Array.from({ length: 256 }, (_, level) => {

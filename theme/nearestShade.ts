@@ -1,7 +1,7 @@
 import { lightnessOf, shadesOf } from "./color";
 import { ratioOfLuminances, relativeLuminance } from "./contrast";
 
-export type Demand = { against: string; minimum: number };
+type Demand = { against: string; minimum: number };
 
 const STEPS = 255;
 

@@ -1,5 +1,5 @@
 import { hsl, wcagContrast } from "culori";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { ACCENTS } from "./accents";
 import { lightnessOf, shadesOf } from "./color";

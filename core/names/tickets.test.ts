@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { names, numbered } from "@/testing/requests";
 import { seededWords } from "@/testing/words";

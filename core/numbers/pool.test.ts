@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { numbers } from "@/testing/requests";
 import { scriptedWords, seededWords } from "@/testing/words";

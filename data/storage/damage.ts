@@ -19,7 +19,7 @@ export function parseJson(text: string, reviver?: Parameters<typeof JSON.parse>[
   }
 }
 
-export type Generation = {
+type Generation = {
   text: string | null;
   /** Where the record is written if it is sound, and where if it is damaged. */
   key: string;

@@ -41,7 +41,7 @@ const newerFormat = async ({ page }) => {
 
 /** Every screen, dialog, sheet, error and empty state: its name, then the steps from the one before. */
 // prettier-ignore
-export const TOUR = [
+const TOUR = [
   ["numbers", tap("tab-numbers")],
   ["main button pressed", press("numbers-draw")],
   ["option pressed", release, press("numbers-filter-none")],

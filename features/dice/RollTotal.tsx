@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
+import { AppText, useFontScale } from "@/components/AppText";
 import { layout, useSurfaces } from "@/components/layout";
 import { arithmeticOf, totalOf, type OutcomeOf } from "@/core/describe";
 import type { RolledDie } from "@/core/dice";
 import { RADIUS, SPACE } from "@/theme/tokens";
+
+const TOTAL_WIDTH = 84;
 
 type Props = { roll: OutcomeOf<"dice">; isLarge?: boolean };
 
@@ -25,6 +27,7 @@ function Tile({ sides, value, isLarge }: RolledDie & { isLarge?: boolean }): Rea
 /** Each die as a flat tile, with the sum and the total. Large, it stands in for the 3D table. */
 export function RollTotal({ roll, isLarge }: Props): ReactElement {
   const surfaces = useSurfaces();
+  const fontScale = useFontScale();
   const tiles = (
     <View style={[styles.tiles, isLarge ? styles.largeTiles : layout.fill]}>
       {roll.result.map((die, index) => (
@@ -34,7 +37,7 @@ export function RollTotal({ roll, isLarge }: Props): ReactElement {
   );
   return (
     <View style={isLarge ? [surfaces.card, styles.large] : styles.small}>
-      <View accessible style={isLarge ? styles.largeTotal : styles.total}>
+      <View accessible style={isLarge ? styles.largeTotal : { width: TOTAL_WIDTH * fontScale }}>
         <AppText variant="caps" tone="secondaryText">
           Total
         </AppText>
@@ -53,7 +56,7 @@ export function RollTotal({ roll, isLarge }: Props): ReactElement {
 const styles = StyleSheet.create({
   small: { ...layout.row, gap: SPACE.xs },
   large: { borderRadius: RADIUS.xl },
-  total: { width: 84 },
+
   largeTotal: { alignItems: "center" },
   tiles: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: 3 },
   largeTiles: { justifyContent: "center", gap: SPACE.xs },

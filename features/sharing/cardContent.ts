@@ -4,22 +4,26 @@ import { grouped, listed } from "@/core/wording";
 
 import { fitted, widthOf } from "../result/textFit";
 
-export type CardContent =
+type CardContent =
   { hero: string; caption: string } | { rows: { lead: string; text: string }[]; more: string };
 
 const MOST_VALUES = 8;
 const MOST_TEAMS = 5;
 
-/** How much text each place on the card holds. A team's row has two lines. */
-const EMS = { hero: 60, value: 15, member: 13, team: 26 };
+/** The lines that the teams share. */
+const TEAM_LINES = 11;
+
+/** How much text each place on the card holds. */
+const EMS = { hero: 60, value: 15, teamLine: 12.5 };
 
 function moreThan(shown: number, total: number): string {
   return total > shown ? `+${grouped(total - shown)} more` : "";
 }
 
-function membersThatFit(members: readonly string[]): string {
-  const names = members.slice(0, EMS.team).map((name) => fitted(name, EMS.member));
-  while (names.length > 1 && widthOf(listed(names, members.length)) > EMS.team) names.pop();
+function membersThatFit(members: readonly string[], teams: number): string {
+  const room = EMS.teamLine * Math.floor(TEAM_LINES / Math.min(teams, MOST_TEAMS));
+  const names = members.slice(0, room).map((name) => fitted(name, EMS.teamLine));
+  while (names.length > 1 && widthOf(listed(names, members.length)) > room) names.pop();
   return listed(names, members.length);
 }
 
@@ -31,9 +35,10 @@ export function cardContent(draw: Draw): CardContent {
   }
   if (draw.kind === "team") {
     const teams = teamsOf(draw);
-    const rows = teams
-      .slice(0, MOST_TEAMS)
-      .map((members, index) => ({ lead: teamName(index), text: membersThatFit(members) }));
+    const rows = teams.slice(0, MOST_TEAMS).map((members, index) => ({
+      lead: teamName(index),
+      text: membersThatFit(members, teams.length),
+    }));
     return { rows, more: moreThan(MOST_TEAMS, teams.length) };
   }
   const values = valuesOf(draw, 0, MOST_VALUES);

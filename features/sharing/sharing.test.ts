@@ -50,6 +50,11 @@ test("a title has no say in the file's name", () => {
   expect(fileStemOf(drawOf(numbers(), "../../x"))).toBe("raffle-draw-12");
 });
 
+test("a card holds all of two five-a-side teams", () => {
+  const { rows } = cardContent(drawOf(teams(numbered(10), "teams", 2)));
+  expect(rows.flatMap(({ text }) => text.split(", ")).sort()).toEqual(numbered(10).sort());
+});
+
 test("a card ends a long result with how many more there are", () => {
   expect(cardContent(drawOf(numbers({ max: 50, count: 50 }))).more).toBe("+42 more");
   const { rows, more } = cardContent(drawOf(teams(numbered(70), "teams", 7)));

@@ -1,6 +1,6 @@
 // A phone has no canvas to draw text on, so numerals are pen strokes turned into triangles.
 
-export type Point = readonly [x: number, y: number];
+type Point = readonly [x: number, y: number];
 type Stroke = Point[];
 
 const PEN = 0.095;

@@ -4,10 +4,7 @@ import { toRgb } from "@/theme/color";
 import { flatten } from "@/theme/contrast";
 import type { Palette } from "@/theme/palette";
 
-export type Materials = Record<
-  "body" | "numeral" | "shadow" | "floor" | "wall" | "wallSide",
-  Material
->;
+type Materials = Record<"body" | "numeral" | "shadow" | "floor" | "wall" | "wallSide", Material>;
 
 function uniformOf(color: string): { value: Vector3 } {
   return { value: new Vector3(...toRgb(color)).divideScalar(255) };
