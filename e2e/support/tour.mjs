@@ -39,6 +39,13 @@ const newerFormat = async ({ page }) => {
   await page.reload();
 };
 
+const lockedOut = async ({ page }) => {
+  await page.addInitScript(
+    () => void navigator.locks.request("raffle-draw", () => new Promise(() => {})),
+  );
+  await page.reload();
+};
+
 /** Every screen, dialog, sheet, error and empty state: its name, then the steps from the one before. */
 // prettier-ignore
 const TOUR = [
@@ -78,6 +85,7 @@ const TOUR = [
   ["damaged draw", tap("dismiss-faults", "tab-history"), see("warning")],
   ["storage full", fillStorage, tap("tab-dice", "dice-modifier-up", "dice-roll"), see("dismiss-faults")],
   ["launch failure", newerFormat, see("retry")],
+  ["open in another tab", lockedOut, see("error")],
 ];
 
 /** Walks the tour, and calls `visit` at each stop. */
