@@ -36,8 +36,8 @@ export function createListsRepo(records: Records): ListsRepo {
     load,
     async loadAll() {
       const shelf: ListShelf = { lists: [], damagedIds: [] };
-      const names = await records.names(PREFIX);
-      for (const id of new Set(names.map((name) => name.slice(PREFIX.length).split("~")[0]))) {
+      for (const name of await records.names(PREFIX)) {
+        const id = name.slice(PREFIX.length);
         const list = await load(id);
         if (list) shelf.lists.push(list);
         else shelf.damagedIds.push(id);
@@ -45,6 +45,6 @@ export function createListsRepo(records: Records): ListsRepo {
       return shelf;
     },
     save: (list, alongside = []) => records.save([[PREFIX + list.id, list], ...alongside]),
-    remove: async (id) => records.remove(await records.names(PREFIX + id)),
+    remove: (id) => records.erase(PREFIX + id),
   };
 }

@@ -51,7 +51,7 @@ export function createUrnsRepo(records: Records): UrnsRepo {
       if (await holds(scope, id)) return scope;
       if (scope !== "names") return null;
       for (const name of await records.names(`${PREFIX}list:`)) {
-        const other = name.slice(PREFIX.length).split("~")[0] as UrnScope;
+        const other = name.slice(PREFIX.length) as UrnScope;
         if (await holds(other, id)) return other;
       }
       return null;
@@ -59,7 +59,7 @@ export function createUrnsRepo(records: Records): UrnsRepo {
     reset: (scope) => update([[scope, null]], records.save),
     async remove(scope) {
       known.delete(scope);
-      await records.remove(await records.names(PREFIX + scope));
+      await records.erase(PREFIX + scope);
     },
   };
 }

@@ -26,6 +26,11 @@ type Generation = {
   nextKey: string;
 };
 
+/** The record that a key belongs to, whatever its generation. */
+export function nameOfKey(key: string): string {
+  return key.split("~")[0];
+}
+
 /**
  * A damaged record is never overwritten: what replaces `name` goes to `name~1`, then `name~2`.
  * This finds the last of those that exists.

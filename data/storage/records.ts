@@ -3,7 +3,7 @@ import type * as v from "valibot";
 import type { Entry, KeyValueStore } from "@/platform/storage";
 
 import { createBlockStore, referencesIn } from "./blockStore";
-import { checked, DAMAGED, latestGeneration, type Damaged } from "./damage";
+import { checked, DAMAGED, latestGeneration, nameOfKey, type Damaged } from "./damage";
 import { createDisk } from "./disk";
 import { withJournal, type Journaled } from "./journal";
 import { createQueue, type Queue } from "./queue";
@@ -31,7 +31,10 @@ export type Records = Pick<Journaled, "recover" | "read"> & {
   save: (changes: readonly Change[]) => Promise<void>;
   /** A cheaper save of one record, for where it does not matter if a failed one took effect. */
   overwrite: (change: Change) => Promise<void>;
+  /** For records that are never replaced when damaged, and so have one key each. */
   remove: (names: readonly string[]) => Promise<void>;
+  /** Removes a record and any damaged ones that it replaced. */
+  erase: (name: string) => Promise<void>;
 };
 
 export function createRecords(store: KeyValueStore, events: StorageEvents): Records {
@@ -74,6 +77,11 @@ export function createRecords(store: KeyValueStore, events: StorageEvents): Reco
     }
   }
 
+  async function remove(keys: readonly string[]): Promise<void> {
+    await disk.remove(keys);
+    keys.forEach((key) => homes.delete(nameOfKey(key)));
+  }
+
   return {
     exclusive,
     load,
@@ -82,10 +90,11 @@ export function createRecords(store: KeyValueStore, events: StorageEvents): Reco
     recover: disk.recover,
     read: disk.read,
     sweep: sweeper.sweep,
-    names: async (prefix) => (await disk.keys()).filter((key) => key.startsWith(prefix)),
-    async remove(names) {
-      await disk.remove(names);
-      names.forEach((name) => homes.delete(name));
+    remove,
+    erase: async (name) => remove((await disk.keys()).filter((key) => nameOfKey(key) === name)),
+    async names(prefix) {
+      const keys = (await disk.keys()).filter((key) => key.startsWith(prefix));
+      return Array.from(new Set(keys.map(nameOfKey)));
     },
   };
 }

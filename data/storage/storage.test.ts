@@ -146,6 +146,17 @@ describe("damage", () => {
     },
   );
 
+  test("deleting a list or its urn takes its damaged records too, and nothing with a like name", async () => {
+    const stored = ["list:a", "list:a~1", "list:ab", "urn:list:a", "urn:list:a~1", "urn:list:ab"];
+    const app = await launchData(new Map(stored.map((key) => [`raffle:${key}`, "{"])));
+    await app.db.run(({ lists, urns }) => lists.remove("a").then(() => urns.remove("list:a")));
+    expect([...app.store.disk.keys()]).toEqual([
+      "raffle:list:ab",
+      "raffle:urn:list:ab",
+      "raffle:format",
+    ]);
+  });
+
   test("new settings go beside damaged ones", async () => {
     const app = await launchData(new Map([["raffle:settings", "{"]]));
     expect(await app.db.run(({ settings }) => settings.load())).toEqual(DEFAULT_SETTINGS);
