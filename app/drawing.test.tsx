@@ -65,6 +65,18 @@ test("a reveal steps every 600 ms or on a tap, and is shown again after a kill",
   expect(app.has("numbers-draw")).toBe(true);
 });
 
+test("a tap meant for Next that lands on Draw again makes no draw", async () => {
+  const app = await launchApp();
+  await app.fill({ "numbers-count": 2 });
+  await app.tap("numbers-draw");
+  await app.wait(600);
+  await app.tap("result-again");
+  expect(storedDraws()).toHaveLength(1);
+  await app.wait(750);
+  await app.tap("result-again");
+  expect(storedDraws()).toHaveLength(2);
+});
+
 test("leaving Result ends the reveal, and Back returns to where the user was", async () => {
   const app = await launchApp();
   await app.tap("tab-teams");

@@ -21,8 +21,11 @@ for (const hasLocks of [true, false]) {
   });
 }
 
-test("a double click makes one draw", async ({ app }) => {
+test("a double click makes one draw", async ({ app, page }) => {
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
   await app.get("numbers-draw").dblclick({ delay: 30 });
+  await page.clock.resume();
   await expect(app.get("result-again")).toBeEnabled();
   expect(await app.storedDraws()).toHaveLength(1);
 });

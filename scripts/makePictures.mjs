@@ -35,7 +35,7 @@ async function compose(path, columns, scale, pictures) {
       `<img style="border-radius:18px" src="data:image/png;base64,${png.toString("base64")}">`,
   );
   await page.setContent(
-    `<body style="display:grid;grid-template-columns:repeat(${columns},auto);gap:12px;padding:12px;width:max-content;background:#808080">${images.join("")}`,
+    `<!doctype html><body style="display:grid;grid-template-columns:repeat(${columns},auto);gap:12px;padding:12px;width:max-content;background:#808080">${images.join("")}`,
   );
   await page.locator("body").screenshot({ path });
 }

@@ -24,6 +24,10 @@ const release = async ({ page }) => {
 };
 const inPage = (script) => (app) => app.page.evaluate(script);
 
+const holdReveals = inPage(() => {
+  const start = window.setTimeout;
+  window.setTimeout = (task, ms, ...rest) => (ms === 600 ? 0 : start(task, ms, ...rest));
+});
 const holdImage = inPage(() => void (HTMLCanvasElement.prototype.toBlob = () => {}));
 const fillStorage = inPage(() => {
   Storage.prototype.setItem = () => {
@@ -58,8 +62,8 @@ const TOUR = [
   ["unlock offer", tap("lists-import")],
   ["names error", tap("cancel", "tab-names", "names-draw"), see("error")],
   ["numbers error", tap("tab-numbers", "numbers-urn", "numbers-filter-multiple"), fill({ "numbers-excluded": "10, 15", "numbers-count": 99 }), tap("numbers-draw"), see("error")],
-  ["result revealing", fill({ "numbers-count": 18 }), tap("numbers-draw"), see("result-show-all")],
-  ["result list", (app) => app.get("result-show-all").or(app.get("result-again")).first().evaluate((button) => button.dataset.testid === "result-show-all" && button.click()), see("result-again")],
+  ["result revealing", holdReveals, fill({ "numbers-count": 18 }), tap("numbers-draw"), see("result-show-all")],
+  ["result list", tap("result-show-all"), see("result-again")],
   ["rename", tap("result-rename"), fill({ "dialog-text": "" }), tap("confirm"), see("error")],
   ["share card", answer("Spring raffle"), holdImage, tap("result-share-image", "confirm"), see("share-card")],
   ["all drawn", escape, tap("go-back", "numbers-draw"), see("error")],

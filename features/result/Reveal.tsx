@@ -25,6 +25,7 @@ function captionOf(draw: Draw): string {
 export function Reveal({ draw }: { draw: Draw }): ReactElement {
   const [rows] = useState(() => resultRows(draw));
   const reveal = useReveal(draw, rows);
+  const [isPaced] = useState(!reveal.isDone);
   return (
     <>
       {/* A tap anywhere hurries the reveal. Then it lets go: iOS cannot scroll inside a responder. */}
@@ -39,7 +40,7 @@ export function Reveal({ draw }: { draw: Draw }): ReactElement {
         </Scroller>
       </View>
       {reveal.isDone ? (
-        <ResultActions draw={draw} />
+        <ResultActions draw={draw} replacesNext={isPaced} />
       ) : (
         <Footer>
           <ActionButton
