@@ -77,6 +77,16 @@ test("a tap meant for Next that lands on Draw again makes no draw", async () => 
   expect(storedDraws()).toHaveLength(2);
 });
 
+test("a draw is written once when made and once when revealed, however it is then viewed", async () => {
+  const app = await launchApp();
+  const written = [];
+  globalThis.phone.store.sabotage = (keys) => void written.push(...keys);
+  await app.fill({ "numbers-count": 3 });
+  await app.draw("numbers-draw");
+  await app.tap("go-back", "tab-history", "history-row");
+  expect(written.filter((key) => key === "raffle:draw:1")).toHaveLength(2);
+});
+
 test("leaving Result ends the reveal, and Back returns to where the user was", async () => {
   const app = await launchApp();
   await app.tap("tab-teams");

@@ -52,21 +52,31 @@ export function openDraw(id: string): Promise<void> {
   });
 }
 
-export function amendDraw(id: string, patch: Partial<Omit<DrawHeading, "kind">>): Promise<void> {
-  return db.run(async ({ draws }) => {
-    await draws.amend(id, patch);
-    useHistory.setState(({ rows, current }) => ({
-      rows: rows.map((row) =>
-        row.id === id && row.heading ? { id, heading: { ...row.heading, ...patch } } : row,
-      ),
-      current: current?.id === id ? { ...current, ...patch } : current,
-    }));
-  });
+type Patch = Partial<Omit<DrawHeading, "kind">>;
+
+async function amend({ draws }: Repos, id: string, patch: Patch): Promise<void> {
+  await draws.amend(id, patch);
+  useHistory.setState(({ rows, current }) => ({
+    rows: rows.map((row) =>
+      row.id === id && row.heading ? { id, heading: { ...row.heading, ...patch } } : row,
+    ),
+    current: current?.id === id ? { ...current, ...patch } : current,
+  }));
 }
 
-/** If this cannot be saved, the only effect is that the next launch shows the draw once more. */
+export function amendDraw(id: string, patch: Patch): Promise<void> {
+  return db.run((repos) => amend(repos, id, patch));
+}
+
+/**
+ * Writes only if the draw is not marked yet. If the mark cannot be saved, the only effect is that
+ * the next launch shows the draw once more.
+ */
 export function markRevealed(id: string): Promise<void> {
-  return amendDraw(id, { revealed: true }).catch(() => {});
+  return db.run(async (repos) => {
+    const isMarked = useHistory.getState().rows.find((row) => row.id === id)?.heading?.revealed;
+    if (!isMarked) await amend(repos, id, { revealed: true }).catch(() => {});
+  });
 }
 
 export async function deleteDraw(id: string): Promise<void> {

@@ -22,9 +22,7 @@ export function DrawRecord({ draw }: { draw: Draw }): ReactElement {
   const surfaces = useSurfaces();
   const [rows] = useState(() => resultRows(draw));
 
-  useEffect(() => {
-    if (!draw.revealed) void markRevealed(draw.id);
-  }, [draw.id, draw.revealed]);
+  useEffect(() => void markRevealed(draw.id), [draw.id]);
 
   return (
     <>

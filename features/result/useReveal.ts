@@ -45,10 +45,8 @@ export function useReveal(draw: Draw, { count, speak }: ResultRows): Reveal {
     return () => clearTimeout(timer);
   }, [id, wasRevealed, shown, isDone, words]);
 
-  useEffect(
-    () => (wasRevealed || isDone ? undefined : () => void markRevealed(id)),
-    [id, wasRevealed, isDone],
-  );
+  // Leaving ends the reveal too.
+  useEffect(() => () => void markRevealed(id), [id]);
 
   return {
     shown,
