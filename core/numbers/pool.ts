@@ -28,11 +28,7 @@ export const numberPool = memoize((range: Range): Pool<number> => {
     slots,
     identity,
     hash: () => toHex(digestOf(identity)),
-    valuesAt(picks) {
-      const values = picks.slice();
-      for (let at = 0, end = values.length; at < end; at++) values[at] = first + values[at] * step;
-      return values;
-    },
+    valuesAt: (picks) => picks.map((slot) => first + slot * step),
     slotsOf,
   };
 });

@@ -1,5 +1,7 @@
 import { expect } from "@playwright/test";
 
+import { loadSource } from "../../scripts/loadSource.mjs";
+
 /** Drives the app in a page, by the test ids of its controls. */
 export function driver(page) {
   const get = (id) => page.getByTestId(id).filter({ visible: true });
@@ -14,8 +16,8 @@ export function driver(page) {
       for (const [id, text] of Object.entries(fields)) await get(id).fill(String(text));
     },
     /** Opens the app, or kills and reopens it. */
-    async open(url = "/") {
-      await page.goto(url);
+    async open() {
+      await page.goto("/");
       await get("tab-numbers").waitFor();
     },
     async setting(...ids) {
@@ -56,5 +58,4 @@ export function driver(page) {
   return app;
 }
 
-export const numbered = (count, word = "Person") =>
-  Array.from({ length: count }, (_, index) => `${word} ${index + 1}`);
+export const { numbered } = loadSource("testing/requests.ts");

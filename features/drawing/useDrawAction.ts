@@ -1,40 +1,33 @@
-import { useState } from "react";
 import { Keyboard } from "react-native";
 
+import { useFormError, type FormError } from "@/components/useFormError";
 import type { Draw } from "@/core/draw";
 import type { DrawRequest } from "@/core/outcome";
-import { Refusal } from "@/core/refusal";
 import { requestDraw } from "@/data/stores/drawing";
 
 import { askAboutChangedPool } from "../urn/askAboutChangedPool";
 
-export type DrawAction = {
-  start: () => Promise<void>;
-  /** Why the last try failed, if the cause lies in this field. With no field: if it lies in none. */
-  errorAt: (field?: string) => Error | null;
-};
+export type DrawAction = Pick<FormError, "errorAt"> & { start: () => Promise<void> };
 
-/** Turns a form's draft into a saved draw. An error stands until the draft changes. */
+/** Turns a form's draft into a saved draw. */
 export function useDrawAction<D>(
   draft: D,
   toRequest: (draft: D) => DrawRequest,
   onSaved: (draw: Draw) => void,
 ): DrawAction {
-  const [failure, setFailure] = useState<{ draft: D; error: Error } | null>(null);
+  const { errorAt, setError } = useFormError(draft);
 
   async function start(): Promise<void> {
-    setFailure(null);
+    setError(null);
     try {
       const request = toRequest(draft);
       Keyboard.dismiss();
       const made = await requestDraw(request, askAboutChangedPool);
       if (made && made !== "poolChanged") onSaved(made);
     } catch (error) {
-      setFailure({ draft, error: error as Error });
+      setError(error as Error);
     }
   }
 
-  const error = failure?.draft === draft ? failure.error : null;
-  const cause = error instanceof Refusal ? error.field : undefined;
-  return { start, errorAt: (field) => (field === cause ? error : null) };
+  return { start, errorAt };
 }

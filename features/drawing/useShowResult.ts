@@ -1,12 +1,14 @@
-import { CommonActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 
 import type { Draw } from "@/core/draw";
+
+import { CLEAR_NOTICE } from "../navigation/routes";
 
 export function useShowResult(): (draw: Draw) => void {
   const navigation = useNavigation();
   return ({ id }) => {
     // The new draw outdates whatever notice brought the user to this form.
-    navigation.dispatch(CommonActions.setParams({ notice: undefined }));
+    navigation.dispatch(CLEAR_NOTICE);
     navigation.navigate("Result", { id });
   };
 }

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 
 import { ActionButton } from "@/components/ActionButton";
 import { confirm } from "@/components/dialogs";
 import { Field } from "@/components/Field";
 import { Footer } from "@/components/Footer";
 import { Message } from "@/components/Message";
-import { Refusal } from "@/core/refusal";
+import { useFormError } from "@/components/useFormError";
 import { attempt } from "@/data/stores/faults";
 import { useListDraft } from "@/data/stores/saved";
 
@@ -29,35 +29,32 @@ export function DiscardEditButton(): ReactElement {
 export function ListEditor(): ReactElement {
   const navigation = useNavigation();
   const draft = useListDraft();
-  const [failure, setFailure] = useState<{ draft: unknown; error: Error } | null>(null);
-  const error = failure?.draft === draft ? failure.error : null;
-  const field = error instanceof Refusal ? error.field : undefined;
+  const { errorAt, setError } = useFormError(draft);
 
   // Leaving by any route saves.
   useEffect(() => () => void attempt(finishEdit), []);
 
-  const save = (): Promise<void> =>
-    finishEdit().then(navigation.goBack, (cause: Error) => setFailure({ draft, error: cause }));
+  const save = (): Promise<void> => finishEdit().then(navigation.goBack, setError);
 
   return (
     <>
       <RosterForm
         store={useListDraft}
         clearsList={false}
-        error={field === "entries" ? error : null}
+        error={errorAt("entries")}
         testID="list"
         above={
           <Field
             label="List name"
             value={draft.name}
             onChangeText={(name) => useListDraft.update({ name })}
-            error={field === "name" ? error : null}
+            error={errorAt("name")}
             testID="list-name"
           />
         }
       />
       <Footer>
-        <Message text={field === "entries" || field === "name" ? null : error?.message} />
+        <Message text={(errorAt() ?? errorAt("single"))?.message} />
         <ActionButton look="filled" label="Save" onPress={save} testID="list-save" />
       </Footer>
     </>

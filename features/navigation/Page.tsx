@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation, useRoute } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -9,7 +9,7 @@ import { Notice } from "@/components/Notice";
 import { SPACE } from "@/theme/tokens";
 
 import { Banner } from "../unlock/Banner";
-import type { FormParams } from "./routes";
+import { CLEAR_NOTICE, type FormParams } from "./routes";
 import { TAB_ICONS } from "./tabs";
 
 type Props = { title: string; action?: ReactNode; children: ReactNode };
@@ -47,12 +47,7 @@ export function Page({ title, action, children }: Props): ReactElement {
         )}
       </View>
       {isTab && <Banner />}
-      {notice && (
-        <Notice
-          text={notice}
-          onDismiss={() => navigation.dispatch(CommonActions.setParams({ notice: undefined }))}
-        />
-      )}
+      {notice && <Notice text={notice} onDismiss={() => navigation.dispatch(CLEAR_NOTICE)} />}
       {children}
     </View>
   );

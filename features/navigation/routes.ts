@@ -1,4 +1,5 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { CommonActions } from "@react-navigation/native";
 
 import type { DrawKind } from "@/core/outcome";
 
@@ -6,6 +7,8 @@ import type { DrawKind } from "@/core/outcome";
 export type ListTaker = "Names" | "Teams";
 
 export type FormParams = { notice?: string } | undefined;
+
+export const CLEAR_NOTICE = CommonActions.setParams({ notice: undefined });
 
 export type Routes = {
   Numbers: FormParams;

@@ -1,0 +1,20 @@
+import { useState } from "react";
+
+import { Refusal } from "@/core/refusal";
+
+export type FormError = {
+  setError: (error: Error | null) => void;
+  /** Why the last try failed, if the cause lies in this field. With no field: if it lies in none. */
+  errorAt: (field?: string) => Error | null;
+};
+
+/** A form's error, which stands until its draft changes. */
+export function useFormError(draft: unknown): FormError {
+  const [failure, setFailure] = useState<{ draft: unknown; error: Error } | null>(null);
+  const error = failure && failure.draft === draft ? failure.error : null;
+  const cause = error instanceof Refusal ? error.field : undefined;
+  return {
+    setError: (next) => setFailure(next && { draft, error: next }),
+    errorAt: (field) => (field === cause ? error : null),
+  };
+}
